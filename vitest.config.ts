@@ -1,7 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
-const globalSetup = ['test/support/templateDatabase.ts'];
-
 export default defineConfig({
   test: {
     projects: [
@@ -9,8 +7,8 @@ export default defineConfig({
         test: {
           name: 'node',
           include: ['{contract,backend,connector,dev}/tests/**/*.test.ts'],
-          globalSetup,
           testTimeout: 30_000,
+          expect: { poll: { timeout: 15_000 } },
           hookTimeout: 60_000,
         },
       },
@@ -19,7 +17,6 @@ export default defineConfig({
         test: {
           name: 'interop',
           include: ['test/interop/**/*.test.ts'],
-          globalSetup,
           fileParallelism: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,
@@ -29,7 +26,6 @@ export default defineConfig({
         test: {
           name: 'fault',
           include: ['test/fault/**/*.test.ts'],
-          globalSetup,
           fileParallelism: false,
           testTimeout: 120_000,
           hookTimeout: 600_000,

@@ -84,3 +84,9 @@ export interface SocketRequest {
   payload: z.ZodType;
   response: z.ZodType;
 }
+
+export const deliveryStatusSchema = z.enum(['pending', 'sent', 'failed']);
+export type DeliveryStatus = z.output<typeof deliveryStatusSchema>;
+
+export const imageQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export type ImageSize = z.output<typeof imageQuerySchema>['size'];

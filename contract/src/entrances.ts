@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  createPageSchema,
-  dateTimeSchema,
-  idSchema,
-  pageQuerySchema,
-  textLineSchema,
-} from './common';
+import { createPageSchema, dateTimeSchema, idSchema, pageQuerySchema } from './common';
 import type { EndpointTable } from './endpoint';
 
 export const entranceTypeSchema = z.enum(['door', 'gate', 'barrier', 'lobby', 'backdoor']);
@@ -55,7 +49,6 @@ export const entranceEndpoints = {
     query: pageQuerySchema.extend({
       orgId: idSchema.optional(),
       siteId: idSchema.optional(),
-      search: textLineSchema.optional(),
     }),
     response: createPageSchema(entranceSchema),
   },

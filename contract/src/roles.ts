@@ -42,3 +42,11 @@ export function isSiteInScope(
   if (membership.role === 'admin') return true;
   return isScopedRole(membership.role) && membership.scopeSiteIds.includes(siteId);
 }
+
+export const ROLE_LABELS: Record<Role, string> = {
+  admin: 'Admin',
+  operator: 'Operator',
+  engineer: 'Engineer',
+  resident: 'Resident',
+  guest: 'Guest',
+};

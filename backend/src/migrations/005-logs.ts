@@ -1,0 +1,72 @@
+// Log rows copy the names and the timezone, so that they stay readable after a deletion.
+export const logsSql = `
+CREATE TABLE access_events (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  site_id uuid REFERENCES sites ON DELETE SET NULL,
+  site_name text NOT NULL,
+  timezone text NOT NULL,
+  entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
+  entrance_name text NOT NULL,
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  user_name text,
+  controller_id uuid REFERENCES controllers,
+  pin_id uuid REFERENCES pins ON DELETE SET NULL,
+  request_id uuid NOT NULL,
+  method text NOT NULL CHECK (method IN ('app', 'pin', 'call', 'watch')),
+  result text NOT NULL
+    CHECK (result IN ('granted', 'denied_scope', 'denied_location', 'denied_offline', 'unconfirmed')),
+  at timestamptz(3) NOT NULL DEFAULT now(),
+  UNIQUE (user_id, entrance_id, request_id)
+);
+-- An incorrect keypad code has no user_id, so the constraint above does not deduplicate it.
+CREATE UNIQUE INDEX ON access_events (entrance_id, request_id) WHERE method = 'pin';
+CREATE INDEX ON access_events (pin_id, at) WHERE pin_id IS NOT NULL;
+CREATE INDEX ON access_events (org_id, at, id);
+CREATE INDEX ON access_events (site_id, at, id);
+CREATE INDEX ON access_events (entrance_id, at, id);
+
+CREATE TABLE images (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  content bytea NOT NULL,
+  thumbnail bytea NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON images (org_id, created_at);
+
+CREATE TABLE camera_captures (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  site_id uuid REFERENCES sites ON DELETE SET NULL,
+  site_name text NOT NULL,
+  timezone text NOT NULL,
+  entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
+  entrance_name text NOT NULL,
+  camera_id uuid REFERENCES cameras ON DELETE SET NULL,
+  camera_name text NOT NULL,
+  image_id uuid REFERENCES images ON DELETE SET NULL,
+  trigger text NOT NULL CHECK (trigger IN ('call', 'unlock', 'denial', 'alarm')),
+  at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON camera_captures (org_id, at, id);
+CREATE INDEX ON camera_captures (site_id, at, id);
+CREATE INDEX ON camera_captures (entrance_id, at, id);
+CREATE INDEX ON camera_captures (camera_id);
+CREATE INDEX ON camera_captures (image_id);
+
+CREATE TABLE audit_events (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  actor_id uuid REFERENCES users ON DELETE SET NULL,
+  actor_name text NOT NULL,
+  action text NOT NULL,
+  subject_type text NOT NULL,
+  subject_id uuid NOT NULL,
+  subject_name text NOT NULL,
+  changes jsonb NOT NULL,
+  at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
+);
+CREATE INDEX ON audit_events (org_id, at, id);
+CREATE INDEX ON audit_events (actor_id);
+`;

@@ -1,0 +1,3 @@
+export const devicesSql = `
+SELECT 1;
+`;

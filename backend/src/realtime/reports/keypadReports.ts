@@ -1,0 +1,3 @@
+import type { ReportHandlers } from './types';
+
+export const keypadReportHandlers: ReportHandlers = {};

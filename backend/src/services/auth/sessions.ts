@@ -1,0 +1,67 @@
+import type { Role } from '@foyer/contract/roles';
+import type { WhereOptions } from 'sequelize';
+import type { AppContext } from '../../context';
+import { selectRows } from '../../core/database';
+import { generateToken, hashToken } from '../../core/secrets';
+import { Session } from '../../models/credentials';
+import { disconnectSessions } from '../../realtime/phoneEvents';
+
+export interface AuthMembership {
+  id: string;
+  userId: string;
+  orgId: string;
+  name: string;
+  role: Role;
+  scopeSiteIds: string[];
+}
+
+/** Loaded for every request, so that a change of role or a revocation applies at once. */
+export interface Auth {
+  sessionId: string;
+  userId: string;
+  memberships: AuthMembership[];
+}
+
+const AUTH_SQL = `
+  SELECT s.id AS "sessionId", s.user_id AS "userId",
+    s.last_used_at < now() - interval '1 hour' AS "isLastUseStale",
+    ARRAY(
+      SELECT json_build_object('id', id, 'userId', user_id, 'orgId', org_id, 'name', name,
+        'role', role, 'scopeSiteIds', scope_site_ids)
+      FROM memberships WHERE user_id = s.user_id
+    ) AS memberships
+  FROM sessions s
+  WHERE s.token_hash = $tokenHash AND s.last_used_at > now() - interval '1 year'`;
+
+export async function findAuthByToken(context: AppContext, token: string): Promise<Auth | null> {
+  const [row] = await selectRows<Auth & { isLastUseStale: boolean }>(context, AUTH_SQL, {
+    tokenHash: hashToken(token),
+  });
+  if (!row) return null;
+  const { isLastUseStale, ...auth } = row;
+  if (isLastUseStale) {
+    const update = Session.update({ lastUsedAt: new Date() }, { where: { id: auth.sessionId } });
+    context.backgroundTasks.trackTask('updateSessionLastUse', update);
+  }
+  return auth;
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(fields: {
+  userId: string;
+  passkeyId: string | null;
+  phoneName: string;
+}): Promise<string> {
+  const token = generateToken();
+  await Session.create({ ...fields, tokenHash: hashToken(token) });
+  return token;
+}
+
+export async function revokeSessions(
+  context: AppContext,
+  where: WhereOptions<Session>,
+): Promise<void> {
+  const sessionIds = (await Session.findAll({ where })).map((session) => session.id);
+  await Session.destroy({ where: { id: sessionIds } });
+  disconnectSessions(context, sessionIds);
+}

@@ -1,0 +1,24 @@
+import type { ImageSize } from '@foyer/contract/common';
+import sharp from 'sharp';
+import { NotFoundError } from '../core/errors';
+import { Image } from '../models/logs';
+
+const THUMBNAIL_SIZE_PX = 192;
+const MAX_INPUT_PIXELS = 20_000_000;
+
+/** Rejects if `content` is not a decodable image. */
+export async function storeImage(orgId: string, content: Buffer): Promise<Image> {
+  const thumbnail = await sharp(content, { limitInputPixels: MAX_INPUT_PIXELS })
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
+    .jpeg()
+    .toBuffer();
+  return Image.create({ orgId, content, thumbnail }, { returning: ['id'] });
+}
+
+/** The caller authorises the record that references `imageId`. */
+export async function readImage(imageId: string | null, size: ImageSize): Promise<Buffer> {
+  const column = size === 'full' ? 'content' : 'thumbnail';
+  const image = imageId ? await Image.findByPk(imageId, { attributes: [column] }) : null;
+  if (!image) throw new NotFoundError('Image');
+  return image[column];
+}

@@ -1,0 +1,3 @@
+import type { WorkerDefinitions } from '../core/jobs';
+
+export const deviceWorkers: WorkerDefinitions = {};

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export const auditActionSchema = z.enum([
+  'created',
+  'updated',
+  'deleted',
+  'revoked',
+  'resent',
+  'claimed',
+  'released',
+  'imported',
+]);
+export type AuditAction = z.output<typeof auditActionSchema>;
+
+export const auditSubjectTypeSchema = z.enum([
+  'organisation',
+  'buildingGroup',
+  'site',
+  'building',
+  'entrance',
+  'entranceGroup',
+  'unit',
+  'person',
+  'pin',
+  'invite',
+  'device',
+  'camera',
+]);
+export type AuditSubjectType = z.output<typeof auditSubjectTypeSchema>;
+
+/** All three are text for admins to read, so that a row stays meaningful after a deletion. */
+export const auditChangeSchema = z.object({
+  field: z.string(),
+  oldValue: z.string().nullable(),
+  newValue: z.string().nullable(),
+});
+export type AuditChange = z.output<typeof auditChangeSchema>;
