@@ -1,0 +1,33 @@
+import {
+  mediaEndpoints,
+  type IceCandidate,
+  type IceServer,
+  type MediaSession,
+} from '@foyer/contract/media';
+import { callApi } from './client';
+
+export type MediaSource = { callId: string } | { cameraId: string };
+
+export async function listIceServers(): Promise<IceServer[]> {
+  return (await callApi(mediaEndpoints.listIceServers, {})).iceServers;
+}
+
+export function postOffer(source: MediaSource, sdp: string): Promise<MediaSession> {
+  return 'callId' in source
+    ? callApi(mediaEndpoints.openCallMedia, { params: source, body: { sdp } })
+    : callApi(mediaEndpoints.openCameraMedia, { params: source, body: { sdp } });
+}
+
+export function addIceCandidates(
+  mediaSessionId: string,
+  candidates: IceCandidate[],
+): Promise<void> {
+  return callApi(mediaEndpoints.addIceCandidates, {
+    params: { mediaSessionId },
+    body: { candidates },
+  });
+}
+
+export function closeMediaSession(mediaSessionId: string): Promise<void> {
+  return callApi(mediaEndpoints.closeMediaSession, { params: { mediaSessionId } });
+}

@@ -1,0 +1,37 @@
+import { hasPermission } from '@foyer/contract/roles';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { CallHistoryScreen } from '../screens/CallHistoryScreen';
+import { DevicesScreen } from '../screens/DevicesScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { PeopleScreen } from '../screens/PeopleScreen';
+import { SitesScreen } from '../screens/SitesScreen';
+import { useAccount, useMembership } from '../store/accountStore';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  const { role } = useMembership();
+  // Calls cover every organisation; the management tabs cover only the selected one.
+  const canReadCalls = useAccount().memberships.some((membership) =>
+    hasPermission(membership.role, 'calls:read'),
+  );
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      {canReadCalls && <Tab.Screen name="Calls" component={CallHistoryScreen} />}
+      {hasPermission(role, 'sites:read') && <Tab.Screen name="Sites" component={SitesScreen} />}
+      {hasPermission(role, 'people:manage') && (
+        <Tab.Screen name="People" component={PeopleScreen} />
+      )}
+      {hasPermission(role, 'devices:manage') && (
+        <Tab.Screen name="Devices" component={DevicesScreen} />
+      )}
+    </Tab.Navigator>
+  );
+}

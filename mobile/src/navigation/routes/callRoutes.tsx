@@ -1,0 +1,3 @@
+export type CallParamList = { CallDetail: { callId: string } };
+
+export const callRoutes = <></>;

@@ -1,0 +1,3 @@
+export type DeviceParamList = { DeviceDetail: { controllerId: string } };
+
+export const deviceRoutes = <></>;

@@ -1,0 +1,3 @@
+export type LogParamList = { Logs: undefined; Cctv: undefined };
+
+export const logRoutes = <></>;

@@ -1,0 +1,3 @@
+export type PeopleParamList = { VisitorPins: undefined; OrganisationForm: undefined };
+
+export const peopleRoutes = <></>;

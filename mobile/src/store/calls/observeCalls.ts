@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../../services/device';
+
+export function observeCalls(): Unsubscribe {
+  return () => undefined;
+}
