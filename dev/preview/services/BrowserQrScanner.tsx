@@ -1,0 +1,3 @@
+import { fakeViews } from '../../fakes/views';
+
+export const BrowserQrScanner = fakeViews.QrScanner;
