@@ -70,9 +70,14 @@ async function exchangeMessages(
   url: URL,
   { method, headers, body, signal }: HttpRequest,
 ): Promise<HttpResponse> {
+  const options = {
+    method,
+    path: url.pathname + url.search,
+    headers: { Host: url.host, ...headers },
+  };
   try {
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
-      request(url, { method, headers, signal, createConnection: () => socket }, resolve)
+      request({ ...options, signal, createConnection: () => socket }, resolve)
         .on('error', reject)
         .end(body);
     });
