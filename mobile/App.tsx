@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CallOverlay } from './src/components/calls/CallOverlay';
 import { ConfirmationHost } from './src/components/ui/ConfirmationHost';
 import { ToastHost } from './src/components/ui/ToastHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { IncomingCallScreen } from './src/screens/IncomingCallScreen';
+import { registerCallOverlay } from './src/store/calls/callScreenVisibility';
+import { loadLockScreenCalls } from './src/store/calls/observeCalls';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 export function App(): ReactNode {
@@ -12,9 +15,9 @@ export function App(): ReactNode {
       <ThemeProvider>
         <CallOverlay>
           <RootNavigator />
+          <ConfirmationHost />
+          <ToastHost />
         </CallOverlay>
-        <ConfirmationHost />
-        <ToastHost />
       </ThemeProvider>
     </SafeAreaProvider>
   );
@@ -22,9 +25,13 @@ export function App(): ReactNode {
 
 /** The root of Android's lock-screen Activity. No other screen is reachable from it. */
 export function CallApp(): ReactNode {
+  useEffect(() => {
+    void loadLockScreenCalls();
+    return registerCallOverlay();
+  }, []);
   return (
     <SafeAreaProvider>
-      <CallOverlay />
+      <IncomingCallScreen canMinimize={false} />
     </SafeAreaProvider>
   );
 }

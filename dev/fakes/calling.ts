@@ -1,5 +1,6 @@
 import type { PushMessage } from '@foyer/contract/push';
 import type {
+  CallEndReason,
   CallSummary,
   NotificationTap,
   PushGateway,
@@ -35,6 +36,8 @@ export class FakePushGateway implements PushGateway {
 
 export class FakeSystemCallUi implements SystemCallUi {
   readonly callStates = new Map<string, 'ringing' | 'answered'>();
+  /** The first reason that each call was ended with. */
+  readonly endReasons = new Map<string, CallEndReason>();
   readonly actions = new Listeners<SystemCallAction>();
   missedCalls: CallSummary[] = [];
   dismissCount = 0;
@@ -43,14 +46,15 @@ export class FakeSystemCallUi implements SystemCallUi {
   hasHeadset = false;
 
   async showIncomingCall({ callId }: CallSummary): Promise<void> {
-    this.callStates.set(callId, 'ringing');
+    if (!this.callStates.has(callId)) this.callStates.set(callId, 'ringing');
   }
 
   async markCallAnswered({ callId }: CallSummary): Promise<void> {
     this.callStates.set(callId, 'answered');
   }
 
-  async endCall(callId: string): Promise<void> {
+  async endCall(callId: string, reason: CallEndReason): Promise<void> {
+    if (!this.endReasons.has(callId)) this.endReasons.set(callId, reason);
     this.callStates.delete(callId);
   }
 

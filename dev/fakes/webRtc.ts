@@ -18,7 +18,6 @@ export class FakePeer implements Peer {
   async acceptAnswer(): Promise<void> {
     this.options.onVideoStream('fake-stream');
     this.options.onStateChange('connected');
-    this.decodedFrameCount = this.webRtc.isVideoAvailable ? 1 : 0;
   }
 
   async startMicrophone(): Promise<boolean> {
@@ -31,6 +30,7 @@ export class FakePeer implements Peer {
   }
 
   async getDecodedFrameCount(): Promise<number> {
+    if (this.webRtc.isVideoAvailable) this.decodedFrameCount++;
     return this.decodedFrameCount;
   }
 

@@ -21,6 +21,38 @@
       input {
         outline: none;
       }
+      .lock-screen {
+        display: flex;
+        flex: 1;
+        flex-direction: column;
+        gap: 8px;
+        padding: 96px 16px 32px;
+        background: linear-gradient(#312e81, #0f172a);
+        color: #fff;
+        font:
+          16px/24px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      .lock-screen h1 {
+        margin: 0;
+      }
+      .lock-screen button {
+        padding: 14px 20px;
+        border: 0;
+        border-radius: 20px;
+        background: #ffffff29;
+        color: inherit;
+        font: inherit;
+        cursor: pointer;
+      }
+      .notification {
+        display: grid;
+        text-align: left;
+      }
+      .open-app {
+        margin-top: auto;
+      }
     </style>
   </head>
   <body>

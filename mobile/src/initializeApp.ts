@@ -10,6 +10,7 @@ import { onSessionStatus, restoreSession } from './store/sessionStore';
 import { restoreThemeMode } from './store/themeStore';
 import { clearUnlockRequests } from './store/unlockRequests';
 import { logError } from './utils/errors';
+import { combineSubscriptions } from './utils/subscriptions';
 
 function observeAppState(): Unsubscribe {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -34,5 +35,5 @@ export function initializeApp(services: Services): Unsubscribe {
   Promise.all([restoreThemeMode(), restoreSelectedOrganisation(), restoreSession()]).catch(
     logError,
   );
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

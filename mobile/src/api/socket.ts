@@ -19,6 +19,7 @@ import type { Credentials } from './client';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 5_000;
+const CONNECT_TIMEOUT_MS = 8_000;
 
 // Listeners outlive the socket, which is replaced at each sign-in.
 const eventListeners = new Set<(name: string, payload: unknown) => void>();
@@ -37,6 +38,8 @@ export function openSocket({ token, onRevoked }: Credentials): void {
   });
   socket.onAny((name, payload) => eventListeners.forEach((listener) => listener(name, payload)));
   socket.on('connect', () => connectListeners.forEach((listener) => listener()));
+  // After a missed ping, Socket.IO buffers an emit although `connected` is still true.
+  socket.on('disconnect', () => (socket.sendBuffer = []));
   // Socket.IO does not reconnect after a server-side disconnect or a rejected handshake.
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') socket.connect();
@@ -64,6 +67,23 @@ export function reconnectSocket(): void {
 export function onSocketConnect(listener: () => void): Unsubscribe {
   connectListeners.add(listener);
   return () => connectListeners.delete(listener);
+}
+
+/** Rejects if the socket is not connected within `CONNECT_TIMEOUT_MS`. */
+export async function waitForSocket(): Promise<void> {
+  if (currentSocket?.connected) return;
+  const deadline = Date.now() + CONNECT_TIMEOUT_MS;
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(stopWaiting, CONNECT_TIMEOUT_MS);
+    const unsubscribe = onSocketConnect(stopWaiting);
+    function stopWaiting(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+  // A suspended app can resume and connect before its overdue timer fires.
+  if (!currentSocket?.connected || Date.now() > deadline) throw createConnectionError();
 }
 
 export function onServerEvent<Name extends ServerEventName>(

@@ -1,0 +1,50 @@
+import type { Call } from '@foyer/contract/calls';
+import { convertToApiError } from '../../api/ApiError';
+import { getCall, listLiveCalls } from '../../api/calls';
+import { getServerTime } from '../../utils/serverClock';
+import { isSignedIn, restoreSession } from '../sessionStore';
+import { sendEndRequest, switchToCall } from './callActions';
+import { findEndReason, finishCall, startRinging, storeCall } from './callLifecycle';
+import { getEndReason, mergeCall } from './callRules';
+import { findOngoingCall, listOngoingCalls } from './callStore';
+
+const INACCESSIBLE_CALL_CODES = ['not_found', 'forbidden', 'unauthenticated'];
+
+/** Starts, updates or ends the call on this phone, according to the backend's state of it. */
+export async function applyCallState(receivedCall: Call): Promise<void> {
+  if (!isSignedIn()) return finishCall(receivedCall.id, 'remote');
+
+  const storedCall = findOngoingCall(receivedCall.id)?.call;
+  const call = storedCall ? mergeCall(storedCall, receivedCall) : receivedCall;
+  const backendEndReason = getEndReason(call, getServerTime());
+  const localEndReason = findEndReason(call.id);
+  const isEndedByThisPhone = localEndReason === 'local' || localEndReason === 'failed';
+  if (isEndedByThisPhone && !backendEndReason)
+    void sendEndRequest(call.id, call.isAnsweredOnThisPhone);
+
+  const endReason = localEndReason ?? backendEndReason;
+  if (endReason) return finishCall(call.id, endReason, call.entranceName);
+  if (storedCall) return storeCall(call);
+  return call.isAnsweredOnThisPhone ? switchToCall(call) : startRinging(call);
+}
+
+/** Rejects if the backend is unreachable. */
+export async function syncCall(callId: string): Promise<void> {
+  try {
+    await applyCallState(await getCall(callId));
+  } catch (error) {
+    if (!INACCESSIBLE_CALL_CODES.includes(convertToApiError(error).code)) throw error;
+    await finishCall(callId, 'remote');
+  }
+}
+
+/** Applies whatever happened while the app was closed, suspended or disconnected. */
+export async function syncLiveCalls(): Promise<void> {
+  await restoreSession();
+  if (!isSignedIn()) return;
+  const liveCalls = await listLiveCalls();
+  const unlistedCallIds = listOngoingCalls()
+    .map(({ call }) => call.id)
+    .filter((callId) => !liveCalls.some(({ id }) => id === callId));
+  await Promise.all([...liveCalls.map(applyCallState), ...unlistedCallIds.map(syncCall)]);
+}

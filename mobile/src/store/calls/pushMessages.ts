@@ -1,0 +1,66 @@
+import type { PushMessage } from '@foyer/contract/push';
+import { getServices } from '../../services';
+import type { NotificationTap } from '../../services/calling';
+import { logError } from '../../utils/errors';
+import { getServerTime } from '../../utils/serverClock';
+import { restoreSession, useSessionStore } from '../sessionStore';
+import { findEndReason, finishCall } from './callLifecycle';
+import { getRemainingRingMs } from './callRules';
+import { findOngoingCall, setCallScreenMinimized, useCallStore } from './callStore';
+import { syncCall, syncLiveCalls } from './callSync';
+import { startTestRing } from './testRing';
+
+type TestRingMessage = Extract<PushMessage, { type: 'test:ring' }>;
+
+async function handleTestRing({
+  callId,
+  entranceName,
+  ringDeadline,
+}: TestRingMessage): Promise<void> {
+  // The response sets the server clock, against which `ringDeadline` is checked.
+  await syncLiveCalls();
+  const timeoutMs = getRemainingRingMs(ringDeadline, getServerTime());
+  if (timeoutMs > 0) await startTestRing({ callId, entranceName, timeoutMs });
+  else await getServices().systemCallUi.endCall(callId, 'missed');
+}
+
+/** Stops the ring without recording an end, so that a reconnect can still find the call live. */
+async function handleUnverifiedMessage(message: PushMessage): Promise<void> {
+  const { systemCallUi } = getServices();
+  const { callId } = message;
+  const phase = findOngoingCall(callId)?.phase;
+  if (message.type === 'call:ring-stopped' && phase === 'ringing')
+    return finishCall(callId, 'remote');
+  if (phase) return;
+
+  if (message.type === 'call:ring' && !findEndReason(callId))
+    await systemCallUi
+      .showMissedCall({ callId, entranceName: message.entranceName })
+      .catch(logError);
+  await systemCallUi.endCall(callId, 'failed');
+}
+
+/** On iOS the phone is already ringing, so every path either tracks the call or ends it. */
+export async function handlePushMessage(message: PushMessage): Promise<void> {
+  const { callId } = message;
+  await restoreSession();
+  const { status } = useSessionStore.getState();
+  if (status === 'signedOut') return getServices().systemCallUi.endCall(callId, 'failed');
+  if (status !== 'signedIn') return handleUnverifiedMessage(message);
+
+  // The app's socket has already delivered the same information.
+  if (message.type === 'call:ring' && findOngoingCall(callId)) return;
+  if (message.type === 'call:ring-stopped' && findEndReason(callId)) return;
+
+  try {
+    await (message.type === 'test:ring' ? handleTestRing(message) : syncCall(callId));
+  } catch (error) {
+    logError(error);
+    await handleUnverifiedMessage(message);
+  }
+}
+
+export function handleNotificationTap({ type, callId }: NotificationTap): void {
+  if (type === 'missedCall') useCallStore.setState({ pendingDetailCallId: callId });
+  else setCallScreenMinimized(false);
+}
