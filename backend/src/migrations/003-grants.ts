@@ -1,4 +1,28 @@
 export const grantsSql = `
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Removes case, accents and apostrophes, and replaces hyphens with spaces.
+CREATE FUNCTION normalize_search_text(value text) RETURNS text IMMUTABLE PARALLEL SAFE
+  RETURN translate(lower(unaccent('unaccent', value)), '-''', ' ');
+
+-- search_text is also the sort key. The two spaces sort "Ann" before "Ann Lee" whatever the emails.
+ALTER TABLE memberships ADD COLUMN search_text text COLLATE "C" NOT NULL;
+CREATE INDEX ON memberships (org_id, search_text, id);
+-- Every search scans the pending list, so it is kept small (in kB).
+CREATE INDEX ON memberships USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+
+CREATE FUNCTION set_membership_search_text() RETURNS trigger LANGUAGE plpgsql AS $body$
+BEGIN
+  SELECT normalize_search_text(' ' || NEW.name || '  ' || email) INTO NEW.search_text
+  FROM users WHERE id = NEW.user_id;
+  RETURN NEW;
+END
+$body$;
+CREATE TRIGGER set_search_text BEFORE INSERT OR UPDATE OF name ON memberships
+  FOR EACH ROW EXECUTE FUNCTION set_membership_search_text();
+
 CREATE TABLE guest_invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
@@ -9,6 +33,7 @@ CREATE TABLE guest_invites (
   accepted_at timestamptz(3),
   revoked_at timestamptz(3),
   delivery_status text NOT NULL DEFAULT 'pending' CHECK (delivery_status IN ('pending', 'sent', 'failed')),
+  send_count integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON guest_invites (org_id, created_at, id);
@@ -46,6 +71,30 @@ CREATE TABLE pins (
   valid_from timestamptz(3) NOT NULL,
   valid_to timestamptz(3) CHECK (valid_to > valid_from),
   uses_left integer CHECK (uses_left >= 0),
-  revoked boolean NOT NULL DEFAULT false
+  revoked boolean NOT NULL DEFAULT false,
+  schedule jsonb,
+  -- Set only on a PIN that a resident issued for a visitor.
+  visitor_label text,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  EXCLUDE USING gist (site_id WITH =, code_hash WITH =, tstzrange(valid_from, valid_to) WITH &&)
+    WHERE (NOT revoked AND uses_left IS DISTINCT FROM 0)
+);
+CREATE INDEX ON pins (code_hash);
+CREATE INDEX ON pins (site_id, created_at, id);
+CREATE INDEX ON pins (membership_id);
+
+CREATE TABLE pin_entrances (
+  pin_id uuid REFERENCES pins ON DELETE CASCADE,
+  entrance_id uuid REFERENCES entrances ON DELETE CASCADE,
+  PRIMARY KEY (pin_id, entrance_id)
+);
+CREATE INDEX ON pin_entrances (entrance_id);
+
+CREATE TABLE keypads (
+  entrance_id uuid PRIMARY KEY REFERENCES entrances ON DELETE CASCADE,
+  -- The incorrect codes of the last hour, as [{"requestId": uuid, "at": epoch milliseconds}].
+  failures jsonb NOT NULL DEFAULT '[]',
+  locked_until timestamptz(3),
+  restricted_until timestamptz(3)
 );
 `;

@@ -1,34 +1,60 @@
 export const entranceAccessSql = `
+CREATE FUNCTION get_utc_offset(instant timestamptz, site_timezone text) RETURNS interval
+  IMMUTABLE PARALLEL SAFE RETURN (instant AT TIME ZONE site_timezone) - (instant AT TIME ZONE 'UTC');
+
+-- Returns the first wall-clock time, from wall_clock on, that is inside a range of schedule.
+CREATE FUNCTION get_next_wall_clock(wall_clock timestamp, schedule jsonb) RETURNS timestamp
+  STABLE PARALLEL SAFE RETURN (
+    SELECT min(greatest(local_date + weekly.start, wall_clock))
+    FROM jsonb_to_recordset(schedule) AS weekly(weekday integer, start time, "end" time),
+      (SELECT wall_clock::date + generate_series(-1, 7) AS local_date) AS dates
+    WHERE extract(isodow FROM local_date) = weekly.weekday
+      AND local_date + (weekly."end" <= weekly.start)::integer + weekly."end" > wall_clock
+  );
+
 -- Returns the first instant in [from_time, to_time) that schedule allows, or NULL if there is none.
 -- A NULL to_time or schedule does not restrict. schedule is a JSON array of
 -- {"weekday": 1 (Monday) to 7, "start": "HH:MM", "end": "HH:MM"} in site_timezone. A range whose
--- end is not after its start ends on the next day.
+-- end is not after its start ends on the next day. A range applies whenever the site's wall clock
+-- is inside it, so a clock change can skip or repeat part of it.
 CREATE FUNCTION get_next_access_time(from_time timestamptz, to_time timestamptz, schedule jsonb, site_timezone text)
 RETURNS timestamptz LANGUAGE plpgsql STABLE PARALLEL SAFE AS $body$
 DECLARE
   next_time timestamptz := from_time;
+  utc_offset interval;
 BEGIN
-  IF schedule IS NOT NULL THEN
-    SELECT min(greatest(starts_at, from_time)) INTO next_time
-    FROM jsonb_to_recordset(schedule) AS weekly(weekday integer, start time, "end" time),
-      -- Two weeks, because a clock change can skip the next occurrence of a short range.
-      generate_series(-1, 14) AS day_offset,
-      LATERAL (SELECT (from_time AT TIME ZONE site_timezone)::date + day_offset AS local_date) AS dates,
-      LATERAL (SELECT
-        (local_date + weekly.start) AT TIME ZONE site_timezone AS starts_at,
-        (local_date + (weekly."end" <= weekly.start)::integer + weekly."end") AT TIME ZONE site_timezone AS ends_at
-      ) AS occurrence
-    WHERE extract(isodow FROM local_date) = weekly.weekday AND ends_at > greatest(starts_at, from_time);
-  END IF;
+  WHILE schedule IS NOT NULL LOOP
+    utc_offset := get_utc_offset(from_time, site_timezone);
+    next_time := (get_next_wall_clock(from_time AT TIME ZONE site_timezone, schedule) - utc_offset) AT TIME ZONE 'UTC';
+    EXIT WHEN next_time IS NULL OR get_utc_offset(next_time, site_timezone) = utc_offset;
+    -- The clocks change before next_time, so search again from the change, which is on a quarter hour.
+    SELECT min(instant) INTO from_time
+    FROM generate_series(date_bin('15 minutes', from_time, 'epoch'), next_time, '15 minutes') AS instant
+    WHERE instant > from_time AND get_utc_offset(instant, site_timezone) <> utc_offset;
+  END LOOP;
   RETURN CASE WHEN to_time IS NULL OR next_time < to_time THEN next_time END;
 END
 $body$;
 
+-- PostgreSQL resolves a repeated midnight to its second occurrence. The second operand is its first.
 CREATE FUNCTION get_tenancy_start(move_in_date date, site_timezone text) RETURNS timestamptz
-  IMMUTABLE PARALLEL SAFE RETURN move_in_date::timestamp AT TIME ZONE site_timezone;
+  STABLE PARALLEL SAFE RETURN least(
+    move_in_date::timestamp AT TIME ZONE site_timezone,
+    (move_in_date - interval '1 second') AT TIME ZONE site_timezone + interval '1 second'
+  );
 
 CREATE FUNCTION get_tenancy_end(move_out_date date, site_timezone text) RETURNS timestamptz
-  IMMUTABLE PARALLEL SAFE RETURN (move_out_date + 1)::timestamp AT TIME ZONE site_timezone;
+  STABLE PARALLEL SAFE RETURN get_tenancy_start(move_out_date + 1, site_timezone);
+
+-- The sites where a member has a unit, a grant or an unrevoked PIN. It contains duplicates.
+CREATE VIEW membership_sites AS
+  SELECT o.membership_id, u.site_id FROM unit_occupants o JOIN units u ON u.id = o.unit_id
+UNION ALL
+  SELECT g.membership_id, e.site_id FROM access_grants g JOIN entrances e ON e.id = g.entrance_id
+UNION ALL
+  SELECT g.membership_id, eg.site_id FROM access_grants g JOIN entrance_groups eg ON eg.id = g.entrance_group_id
+UNION ALL
+  SELECT membership_id, site_id FROM pins WHERE NOT revoked;
 
 -- Who may open which entrance, and when: one row for each role or grant that gives access.
 -- Access is current where next_access_at = now().

@@ -1,4 +1,5 @@
 import type { DeliveryStatus } from '@foyer/contract/common';
+import type { Schedule } from '@foyer/contract/schedules';
 import { DataTypes, type CreationOptional, type Sequelize } from 'sequelize';
 import { BaseModel, createIdColumn, createKeyColumn } from './base';
 
@@ -10,6 +11,7 @@ export class AccessGrant extends BaseModel<AccessGrant> {
   declare inviteId: CreationOptional<string | null>;
   declare validFrom: CreationOptional<Date | null>;
   declare validTo: CreationOptional<Date | null>;
+  declare schedule: CreationOptional<Schedule | null>;
 }
 
 export class Favourite extends BaseModel<Favourite> {
@@ -28,6 +30,7 @@ export class GuestInvite extends BaseModel<GuestInvite> {
   declare acceptedAt: CreationOptional<Date | null>;
   declare revokedAt: CreationOptional<Date | null>;
   declare deliveryStatus: CreationOptional<DeliveryStatus>;
+  declare sendCount: CreationOptional<number>;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -40,6 +43,24 @@ export class Pin extends BaseModel<Pin> {
   declare validTo: CreationOptional<Date | null>;
   declare usesLeft: CreationOptional<number | null>;
   declare revoked: CreationOptional<boolean>;
+  declare schedule: CreationOptional<Schedule | null>;
+  /** Null unless a resident issued the PIN for a visitor. */
+  declare visitorLabel: CreationOptional<string | null>;
+  declare createdAt: CreationOptional<Date>;
+}
+
+export class PinEntrance extends BaseModel<PinEntrance> {
+  declare pinId: string;
+  declare entranceId: string;
+}
+
+/** The lockout state of an entrance's keypad. */
+export class Keypad extends BaseModel<Keypad> {
+  declare entranceId: string;
+  declare failures: CreationOptional<{ requestId: string; at: number }[]>;
+  declare lockedUntil: CreationOptional<Date | null>;
+  /** Until this time the keypad accepts only codes of `MAX_PIN_DIGITS` digits. */
+  declare restrictedUntil: CreationOptional<Date | null>;
 }
 
 export function initGrantModels(sequelize: Sequelize): void {
@@ -52,6 +73,7 @@ export function initGrantModels(sequelize: Sequelize): void {
       inviteId: DataTypes.UUID,
       validFrom: DataTypes.DATE,
       validTo: DataTypes.DATE,
+      schedule: DataTypes.JSONB,
     },
     { sequelize, tableName: 'access_grants' },
   );
@@ -70,6 +92,7 @@ export function initGrantModels(sequelize: Sequelize): void {
       acceptedAt: DataTypes.DATE,
       revokedAt: DataTypes.DATE,
       deliveryStatus: DataTypes.TEXT,
+      sendCount: DataTypes.INTEGER,
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'guest_invites' },
@@ -84,7 +107,23 @@ export function initGrantModels(sequelize: Sequelize): void {
       validTo: DataTypes.DATE,
       usesLeft: DataTypes.INTEGER,
       revoked: DataTypes.BOOLEAN,
+      schedule: DataTypes.JSONB,
+      visitorLabel: DataTypes.TEXT,
+      createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'pins' },
+  );
+  PinEntrance.init(
+    { pinId: createKeyColumn(), entranceId: createKeyColumn() },
+    { sequelize, tableName: 'pin_entrances' },
+  );
+  Keypad.init(
+    {
+      entranceId: createKeyColumn(),
+      failures: DataTypes.JSONB,
+      lockedUntil: DataTypes.DATE,
+      restrictedUntil: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'keypads' },
   );
 }

@@ -1,0 +1,7 @@
+import type { AppContext } from '../../context';
+import { emitToUsers } from '../../realtime/phoneEvents';
+
+/** Call it after committing a change that may have reduced the access of `userIds`. */
+export async function publishAccessChange(context: AppContext, userIds: string[]): Promise<void> {
+  emitToUsers(context, userIds, 'access:changed', {});
+}
