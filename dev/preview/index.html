@@ -2,9 +2,13 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page/page.css" />
     <title>Foyer development</title>
   </head>
   <body>
-    <iframe title="Phone" src="/phone.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./page/index.tsx"></script>
   </body>
 </html>

@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { getText } from '../acceptance/actions';
+import { captureScreen, test } from './fixtures';
+
+for (const [login, expectedText] of [
+  ['resident', 'Favourites'],
+  ['admin', 'All sites'],
+  ['guest', 'Main lobby'],
+  ['engineer', 'No entrances yet — ask your administrator.'],
+] as const) {
+  test(`Home as ${login}`, async ({ openPhoneAs }) => {
+    const phone = await openPhoneAs(login);
+    await expect(getText(phone, expectedText)).toBeVisible();
+    await captureScreen(phone, `home-${login}`);
+  });
+}
