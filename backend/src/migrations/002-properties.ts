@@ -1,8 +1,11 @@
 export const propertiesSql = `
+-- Compares digits by numeric value, so that "Flat 2" sorts before "Flat 10".
+CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn');
+
 CREATE TABLE building_groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   UNIQUE (org_id, id)
 );
 
@@ -10,7 +13,7 @@ CREATE TABLE sites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
   group_id uuid,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   timezone text NOT NULL,
   FOREIGN KEY (org_id, group_id) REFERENCES building_groups (org_id, id)
 );
@@ -19,24 +22,30 @@ CREATE INDEX ON sites (org_id, group_id);
 CREATE TABLE buildings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid NOT NULL REFERENCES sites,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   UNIQUE (site_id, id)
 );
 
 CREATE TABLE controllers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid REFERENCES sites,
-  serial text NOT NULL UNIQUE,
+  serial text COLLATE natural_order NOT NULL UNIQUE,
   model text NOT NULL,
   secret_hash text NOT NULL,
   claim_code_hash text NOT NULL,
-  status text NOT NULL DEFAULT 'offline' CHECK (status IN ('online', 'offline', 'alarm')),
   connection_id text,
   connection_count integer NOT NULL DEFAULT 0,
   last_seen timestamptz(3),
   firmware text,
   relays jsonb NOT NULL DEFAULT '[]',
-  CHECK ((status = 'offline') = (connection_id IS NULL))
+  reported_cameras jsonb NOT NULL DEFAULT '[]',
+  has_reported_alarm boolean NOT NULL DEFAULT false,
+  alarm_until timestamptz(3),
+  status text NOT NULL GENERATED ALWAYS AS (CASE
+    WHEN connection_id IS NULL THEN 'offline'
+    WHEN has_reported_alarm OR alarm_until IS NOT NULL THEN 'alarm'
+    ELSE 'online'
+  END) STORED
 );
 CREATE INDEX ON controllers (site_id);
 
@@ -45,7 +54,7 @@ CREATE TABLE cameras (
   site_id uuid NOT NULL REFERENCES sites,
   controller_id uuid NOT NULL REFERENCES controllers,
   key text NOT NULL,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   is_reachable boolean NOT NULL,
   UNIQUE (controller_id, key)
 );
@@ -55,7 +64,7 @@ CREATE TABLE entrances (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid NOT NULL,
   building_id uuid NOT NULL,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   type text NOT NULL CHECK (type IN ('door', 'gate', 'barrier', 'lobby', 'backdoor')),
   controller_id uuid REFERENCES controllers,
   relay integer CHECK (relay BETWEEN 1 AND 8),
@@ -77,7 +86,7 @@ CREATE INDEX ON entrances (camera_id);
 CREATE TABLE entrance_groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid NOT NULL REFERENCES sites,
-  name text NOT NULL
+  name text COLLATE natural_order NOT NULL
 );
 CREATE INDEX ON entrance_groups (site_id);
 
@@ -92,12 +101,13 @@ CREATE TABLE units (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid NOT NULL,
   building_id uuid NOT NULL,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   dial_code text NOT NULL,
   FOREIGN KEY (site_id, building_id) REFERENCES buildings (site_id, id),
   UNIQUE (site_id, dial_code)
 );
-CREATE INDEX ON units (building_id);
+CREATE INDEX ON units (building_id, name, id);
+CREATE INDEX ON units (site_id, name, id);
 
 CREATE TABLE unit_occupants (
   unit_id uuid REFERENCES units,
