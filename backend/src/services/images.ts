@@ -1,5 +1,5 @@
 import type { ImageSize } from '@foyer/contract/common';
-import sharp from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 import { NotFoundError } from '../core/errors';
 import { Image } from '../models/logs';
 
@@ -7,11 +7,15 @@ const THUMBNAIL_SIZE_PX = 192;
 const MAX_INPUT_PIXELS = 20_000_000;
 
 /** Rejects if `content` is not a decodable image. */
+export function resizeImage(content: Buffer, options: ResizeOptions): Promise<Buffer> {
+  return sharp(content, { limitInputPixels: MAX_INPUT_PIXELS }).resize(options).jpeg().toBuffer();
+}
+
 export async function storeImage(orgId: string, content: Buffer): Promise<Image> {
-  const thumbnail = await sharp(content, { limitInputPixels: MAX_INPUT_PIXELS })
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
-    .jpeg()
-    .toBuffer();
+  const thumbnail = await resizeImage(content, {
+    width: THUMBNAIL_SIZE_PX,
+    height: THUMBNAIL_SIZE_PX,
+  });
   return Image.create({ orgId, content, thumbnail }, { returning: ['id'] });
 }
 

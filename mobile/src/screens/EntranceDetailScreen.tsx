@@ -1,5 +1,6 @@
 import type { Entrance } from '@foyer/contract/entrances';
 import type { ReactNode } from 'react';
+import { EntranceCameraCard } from '../components/cameras/EntranceCameraCard';
 import { ENTRANCE_TYPES, formatAccessRestriction } from '../components/entrances/entranceLabels';
 import { UnlockButton } from '../components/entrances/UnlockButton';
 import { Badge } from '../components/ui/Badge';
@@ -64,6 +65,9 @@ function EntranceDetail({ entrance }: { entrance: Entrance }): ReactNode {
           }
         />
       </Card>
+      {entrance.cameraId !== null && entrance.canUnlock && (
+        <EntranceCameraCard cameraId={entrance.cameraId} entranceName={entrance.name} />
+      )}
       {restriction !== null && <Banner tone="warning" icon="clock-outline" message={restriction} />}
       <Section title="Location">
         <DetailRow label="Site" value={entrance.siteName} />
