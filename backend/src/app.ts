@@ -8,7 +8,9 @@ import { createWellKnownRouter } from './api/wellKnown';
 import type { AppContext } from './context';
 import { NotFoundError } from './core/errors';
 import { createErrorHandler } from './middleware/errorHandler';
+import { createAddressRateLimiter } from './middleware/rateLimiter';
 import { createRequestLogger } from './middleware/requestLogger';
+import { createRequestTracker } from './middleware/requestTracker';
 
 export function createApp(context: AppContext): Express {
   const app = express();
@@ -16,12 +18,14 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
 
   app.use(createRequestLogger(context.logger));
+  app.use(createRequestTracker(context));
   app.use(helmet());
   app.use((_request, response, next) => {
     // The OS's HTTP cache would retain responses after sign-out.
     response.setHeader('cache-control', 'no-store');
     next();
   });
+  app.use(createAddressRateLimiter());
 
   app.use(API_PREFIX, createRouter(context, routes));
   app.use(createHealthRouter(context));

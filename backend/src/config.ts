@@ -31,6 +31,10 @@ const configSchema = z
     TURN_URLS: createListSchema(/^turns?:\S+$/, 'must be a turn: or turns: URL'),
     TURN_SECRET: secretSchema.optional(),
     PUSH_RELAY_URL: httpUrlSchema.optional(),
+    PUSH_RELAY_TOKEN: z
+      .string()
+      .regex(/^[!-~]+$/, 'must be printable ASCII without spaces')
+      .optional(),
     IOS_APP_ID: z
       .string()
       .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be <team id>.<bundle id>')
@@ -42,6 +46,8 @@ const configSchema = z
     ),
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     /** The number of reverse proxies in front of the backend. */
     TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   })

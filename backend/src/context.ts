@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 import type { Config } from './config';
 import type { BackgroundTasks } from './core/BackgroundTasks';
+import type { Metrics } from './core/metrics';
 import type { Realtime } from './realtime/createRealtime';
 
 /** The dependencies of one backend node. Services take it as their first parameter. */
@@ -10,5 +11,9 @@ export interface AppContext {
   logger: Logger;
   sequelize: Sequelize;
   realtime: Realtime;
+  metrics: Metrics;
   backgroundTasks: BackgroundTasks;
+  /** The HTTP and socket requests that a shutdown completes before it disconnects controllers. */
+  activeRequests: BackgroundTasks;
+  shutdownSignal: AbortSignal;
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createPageSchema, dateTimeSchema, idSchema, pageQuerySchema } from './common';
+import {
+  createPageSchema,
+  dateTimeSchema,
+  idSchema,
+  imageQuerySchema,
+  pageQuerySchema,
+} from './common';
 import type { EndpointTable } from './endpoint';
 import { entranceTypeSchema } from './entrances';
 
@@ -57,5 +63,13 @@ export const callEndpoints = {
     summary: 'Get a call',
     params: callParamsSchema,
     response: callSchema,
+  },
+  getCallSnapshot: {
+    method: 'get',
+    path: '/calls/:callId/snapshot',
+    summary: "Get a call's snapshot or its thumbnail",
+    params: callParamsSchema,
+    query: imageQuerySchema,
+    contentType: 'image/jpeg',
   },
 } as const satisfies EndpointTable;

@@ -7,10 +7,9 @@ import {
 import { json, Router, type Request, type RequestHandler, type Response } from 'express';
 import type { AppContext } from '../context';
 import { parseInput } from '../core/errors';
+import { DEFAULT_MAX_BODY_BYTES } from '../core/limits';
 import { createAuthenticator } from '../middleware/authentication';
 import type { Auth } from '../services/auth/sessions';
-
-export const DEFAULT_MAX_BODY_BYTES = 256_000;
 
 type HandlerInput<E extends Endpoint> = ParsedRequest<E> & {
   context: AppContext;

@@ -7,6 +7,7 @@ import {
   type CommandResponse,
 } from '@foyer/contract/controllerProtocol';
 import type { Namespace, Socket } from 'socket.io';
+import type { BackgroundTasks } from '../core/BackgroundTasks';
 
 const DEFAULT_COMMAND_TIMEOUT_MS = 10_000;
 
@@ -26,11 +27,16 @@ interface Command {
   timeoutMs: number;
 }
 
-function emitCommand(socket: Socket, command: Command): Promise<unknown> {
-  return socket
+async function forwardCommand(
+  socket: Socket,
+  correlationId: string,
+  command: Command,
+): Promise<void> {
+  const acknowledgement = await socket
     .timeout(command.timeoutMs)
     .emitWithAck(command.name, command.payload)
     .catch(() => NO_RESPONSE);
+  socket.nsp.serverSideEmit('command-response', correlationId, acknowledgement);
 }
 
 /**
@@ -40,15 +46,14 @@ function emitCommand(socket: Socket, command: Command): Promise<unknown> {
 export class ControllerGateway {
   private readonly pendingCommands = new Map<string, (acknowledgement: unknown) => void>();
 
-  constructor(readonly namespace: Namespace) {
-    namespace.on('command', async (correlationId: string, command: Command) => {
+  constructor(
+    readonly namespace: Namespace,
+    activeRequests: BackgroundTasks,
+  ) {
+    namespace.on('command', (correlationId: string, command: Command) => {
       const socket = namespace.sockets.get(command.connectionId);
-      if (socket)
-        namespace.serverSideEmit(
-          'command-response',
-          correlationId,
-          await emitCommand(socket, command),
-        );
+      if (!socket) return;
+      activeRequests.trackTask('forwardCommand', forwardCommand(socket, correlationId, command));
     });
     namespace.on('command-response', (correlationId: string, acknowledgement: unknown) => {
       this.pendingCommands.get(correlationId)?.(acknowledgement);

@@ -5,6 +5,7 @@ import {
 } from '@foyer/contract/controllerProtocol';
 import type { Socket } from 'socket.io';
 import type { AppContext } from '../context';
+import { CONTROLLER_REPORT_LIMIT } from '../core/limits';
 import {
   authenticateController,
   recordDisconnect,
@@ -14,7 +15,7 @@ import { callReportHandlers } from './reports/callReports';
 import { deviceReportHandlers } from './reports/deviceReports';
 import { keypadReportHandlers } from './reports/keypadReports';
 import type { ReportHandlers } from './reports/types';
-import { authenticateHandshakes, registerSocketRequest } from './socketRequests';
+import { authenticateHandshakes, serveSocketRequests } from './socketRequests';
 
 const reportHandlers: ReportHandlers = {
   ...deviceReportHandlers,
@@ -22,17 +23,8 @@ const reportHandlers: ReportHandlers = {
   ...keypadReportHandlers,
 };
 
-function registerReport<Name extends ReportName>(
-  context: AppContext,
-  socket: Socket,
-  connection: ControllerConnection,
-  name: Name,
-): void {
-  const handleReport = reportHandlers[name];
-  if (!handleReport) return;
-  registerSocketRequest(context, socket, name, controllerReports[name], (payload) =>
-    handleReport(context, connection, payload),
-  );
+function getConnection(socket: Socket): ControllerConnection {
+  return { ...socket.data, connectionId: socket.id };
 }
 
 export function registerControllerNamespace(context: AppContext): void {
@@ -43,12 +35,18 @@ export function registerControllerNamespace(context: AppContext): void {
     return credentials ? authenticateController(credentials.serial, credentials.secret) : null;
   });
 
+  serveSocketRequests<ReportName>(context, namespace, {
+    requests: controllerReports,
+    rateLimit: CONTROLLER_REPORT_LIMIT,
+    getRateLimitKey: (socket) => socket.data.controllerId,
+    handleRequest: async (socket, name, payload) =>
+      reportHandlers[name]?.(context, getConnection(socket), payload),
+  });
+
   namespace.on('connection', (socket) => {
-    const connection: ControllerConnection = { ...socket.data, connectionId: socket.id };
-    for (const name of Object.keys(controllerReports) as ReportName[])
-      registerReport(context, socket, connection, name);
     socket.on('disconnect', () => {
-      context.backgroundTasks.trackTask('recordDisconnect', recordDisconnect(context, connection));
+      const task = recordDisconnect(context, getConnection(socket));
+      context.backgroundTasks.trackTask('recordDisconnect', task);
     });
   });
 }

@@ -9,11 +9,23 @@ export function emitToUsers<Name extends ServerEventName>(
   userIds: string[],
   name: Name,
   payload: ServerEventPayload<Name>,
+  excludedSessionId?: string,
 ): void {
-  // Socket.IO treats an empty list of rooms as a broadcast to every socket.
-  if (userIds.length > 0) context.realtime.phones.to(userIds).emit<string>(name, payload);
+  const excludedRooms = excludedSessionId ? [excludedSessionId] : [];
+  context.realtime.phones.emitToRooms(userIds, name, payload, excludedRooms);
 }
 
+export function emitToSession<Name extends ServerEventName>(
+  context: AppContext,
+  sessionId: string,
+  name: Name,
+  payload: ServerEventPayload<Name>,
+): void {
+  context.realtime.phones.emitToRooms([sessionId], name, payload);
+}
+
+/** Closes the sessions' app sockets and push connections. */
 export function disconnectSessions(context: AppContext, sessionIds: string[]): void {
-  if (sessionIds.length > 0) context.realtime.phones.in(sessionIds).disconnectSockets(true);
+  context.realtime.phones.disconnectRooms(sessionIds);
+  context.realtime.pushConnections.disconnectRooms(sessionIds);
 }

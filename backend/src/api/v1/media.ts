@@ -1,4 +1,5 @@
 import { mediaEndpoints } from '@foyer/contract/media';
+import { openCallMedia } from '../../services/calls/callMedia';
 import { createIceServers } from '../../services/media/iceServers';
 import {
   addIceCandidates,
@@ -11,6 +12,9 @@ export const mediaRoutes: Route[] = [
   defineRoute(mediaEndpoints.listIceServers, ({ context, auth }) => ({
     iceServers: createIceServers(context.config, auth.sessionId),
   })),
+  defineRoute(mediaEndpoints.openCallMedia, ({ context, auth, params, body }) =>
+    openCallMedia(context, auth, params.callId, body.sdp),
+  ),
   defineRoute(mediaEndpoints.addIceCandidates, async ({ context, auth, params, body }) =>
     addIceCandidates(
       context,

@@ -1,0 +1,90 @@
+import { callOutcomeSchema, type Call as CallBody, type CallOutcome } from '@foyer/contract/calls';
+import { dateTimeSchema, idSchema, type Page, type PageQuery } from '@foyer/contract/common';
+import { z } from 'zod';
+import type { AppContext } from '../../context';
+import { createPage, decodeCursor, mapPage } from '../../core/pagination';
+import {
+  queryCalls,
+  serializeCall,
+  VISIBLE_CALLS_SQL,
+  type Phone,
+  type VisibleCall,
+} from './callRows';
+
+const sortKeySchema = z
+  .tuple([callOutcomeSchema, dateTimeSchema, idSchema])
+  .transform(([outcome, beforeTime, beforeId]) => ({
+    isRinging: outcome === 'ringing',
+    beforeTime,
+    beforeId,
+  }));
+
+const FIRST_PAGE_KEY = { beforeTime: 'infinity', beforeId: null };
+
+const NEWEST_FIRST = 'ORDER BY c.started_at DESC, c.id DESC LIMIT $rowLimit';
+const BEFORE_CURSOR = '(c.started_at, c.id) < ($beforeTime, $beforeId)';
+const PAST_OUTCOME = "c.outcome <> 'ringing' AND ($outcome::text IS NULL OR c.outcome = $outcome)";
+
+const RINGING_CALLS_SQL = `${VISIBLE_CALLS_SQL}
+  AND c.ended_at IS NULL AND c.outcome = 'ringing' AND ${BEFORE_CURSOR} ${NEWEST_FIRST}`;
+
+// Each branch reads at most one page from an index, so the cost does not grow with the history.
+const PAST_CALLS_SQL = `${VISIBLE_CALLS_SQL} AND c.id = ANY (ARRAY(
+    SELECT page.id FROM memberships own, LATERAL (
+      SELECT c.id FROM calls c
+      WHERE c.org_id = own.org_id AND ${PAST_OUTCOME} AND ${BEFORE_CURSOR} ${NEWEST_FIRST}
+    ) page WHERE own.user_id = $userId AND own.role = 'admin'
+  UNION ALL
+    SELECT page.id FROM memberships own, unnest(own.scope_site_ids) AS scope_site_id, LATERAL (
+      SELECT c.id FROM calls c
+      WHERE c.site_id = scope_site_id AND ${PAST_OUTCOME} AND ${BEFORE_CURSOR} ${NEWEST_FIRST}
+    ) page WHERE own.user_id = $userId AND own.role = 'operator'
+  UNION ALL
+    SELECT page.id FROM memberships own, LATERAL (
+      SELECT c.id FROM call_recipients r JOIN calls c ON c.id = r.call_id
+      WHERE r.membership_id = own.id AND NOT r.is_monitor AND ${PAST_OUTCOME}
+        AND (r.started_at, r.call_id) < ($beforeTime, $beforeId)
+      ORDER BY r.started_at DESC, r.call_id DESC LIMIT $rowLimit
+    ) page WHERE own.user_id = $userId
+  )) ${NEWEST_FIRST}`;
+
+const LIVE_CALLS_SQL = `${VISIBLE_CALLS_SQL} AND c.ended_at IS NULL AND (
+    c.answerer_session_id = $sessionId OR (c.outcome = 'ringing' AND c.ring_deadline > now() AND NOT r.is_declined)
+  ) ORDER BY c.started_at, c.id`;
+
+/** Lists ringing calls first, then the others, each newest first. */
+export async function listCalls(
+  context: AppContext,
+  phone: Phone,
+  { cursor, limit, outcome }: PageQuery & { outcome?: CallOutcome },
+): Promise<Page<CallBody>> {
+  const sortKey = decodeCursor(sortKeySchema, cursor) ?? { isRinging: true, ...FIRST_PAGE_KEY };
+  const bind = { ...phone, outcome: outcome ?? null, rowLimit: limit + 1 };
+  const calls: VisibleCall[] = [];
+  if (sortKey.isRinging && (!outcome || outcome === 'ringing')) {
+    calls.push(
+      ...(await queryCalls<VisibleCall>(context, RINGING_CALLS_SQL, { ...bind, ...sortKey })),
+    );
+  }
+  if (outcome !== 'ringing') {
+    const pastKey = sortKey.isRinging ? FIRST_PAGE_KEY : sortKey;
+    const pastCalls = await queryCalls<VisibleCall>(context, PAST_CALLS_SQL, {
+      ...bind,
+      ...pastKey,
+    });
+    // A call that stops ringing between the two queries is returned by both.
+    calls.push(...pastCalls.filter((pastCall) => !calls.some(({ id }) => id === pastCall.id)));
+  }
+  const page = createPage(calls, limit, (call) => [
+    call.outcome,
+    call.startedAt.toISOString(),
+    call.id,
+  ]);
+  return mapPage(page, (call) => serializeCall(call, phone));
+}
+
+/** Lists the calls that ring for the user or that `phone` has answered, oldest first. */
+export async function listLiveCalls(context: AppContext, phone: Phone): Promise<VisibleCall[]> {
+  const calls = await queryCalls<VisibleCall>(context, LIVE_CALLS_SQL, phone);
+  return calls.filter((call) => call.hasAccess);
+}
