@@ -18,7 +18,10 @@ export interface PushGateway {
   /** Starts delivery for the signed-in session, and returns the device token. */
   register(registry: PushRegistry): Promise<string>;
   unregister(): Promise<void>;
-  /** A background task stays alive until the handler's promise settles. */
+  /**
+   * A background task stays alive until the handler's promise settles. On iOS, CallKit is already
+   * ringing when the handler runs, so a message that must not ring needs an `endCall`.
+   */
   onMessage(handler: (message: PushMessage) => Promise<void>): Unsubscribe;
   /** Also delivers the tap that launched the app. */
   onTap(handler: (tap: NotificationTap) => void): Unsubscribe;
@@ -42,7 +45,10 @@ export interface SystemCallUi {
   markCallAnswered(call: CallSummary): Promise<void>;
   /** Stops the ring or the audio session. It accepts an unknown `callId`. */
   endCall(callId: string, reason: CallEndReason): Promise<void>;
-  /** Closes Android's lock-screen Activity once the call screen has nothing left to show. */
+  /**
+   * Call it once the call screen has nothing left to show, whether or not it is mounted. On Android
+   * it closes the lock-screen Activity, and ends the task that fires timers in the background.
+   */
   dismissCallScreen(): void;
   showMissedCall(call: CallSummary): Promise<void>;
   clearNotifications(): Promise<void>;
@@ -52,7 +58,8 @@ export interface SystemCallUi {
   isHeadsetConnected(): Promise<boolean>;
   /**
    * `end` is Decline while ringing and Hang up afterwards. Actions that occurred before
-   * JavaScript loaded are delivered to the first handler.
+   * JavaScript loaded are delivered to the first handler; the one that launched the app may be
+   * delivered twice. The app's own requests are never reported as actions.
    */
   onAction(handler: (action: SystemCallAction) => Promise<void>): Unsubscribe;
 }

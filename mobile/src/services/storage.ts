@@ -31,7 +31,10 @@ export type PickedFile =
 
 /** Temporary files in the app's cache directory. */
 export interface FileStorage {
-  /** Rejects, and deletes the partial file, if the transfer is interrupted. */
+  /**
+   * Rejects, and deletes the partial file, if the transfer is interrupted. With a status other than
+   * 2xx it writes no file and may report no headers.
+   */
   downloadFile(
     request: DownloadRequest & { fileName: string; onProgress: (byteCount: number) => void },
   ): Promise<DownloadedFile>;

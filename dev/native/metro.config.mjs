@@ -1,0 +1,3 @@
+import { createMetroConfig } from '../../mobile/createMetroConfig.js';
+
+export default createMetroConfig(import.meta.dirname);

@@ -1,0 +1,5 @@
+export { DateTimePicker } from './android/DateTimePicker';
+export { permissions } from './android/permissions';
+export { createPushGateway } from './android/pushGateway';
+export { QrScanner } from './android/QrScanner';
+export { createSystemCallUi } from './android/systemCallUi';
