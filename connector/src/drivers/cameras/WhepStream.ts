@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { parse, write } from 'sdp-transform';
 import { RTCPeerConnection, useH264, type RtpPacket } from 'werift';
 import { createIceConfig } from '../../media/iceConfig';
 import type { CameraStream, Unsubscribe, VideoCodec } from '../types';
@@ -37,7 +38,9 @@ export class WhepStream implements CameraStream {
     const { status, headers, body } = await requestMediaMtx(this.port, `/${pathName}/whep`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/sdp' },
-      body: offer.string,
+      // werift writes a=ice-lite in the media section, but it is a session attribute. Without it
+      // neither peer takes the controlling role.
+      body: write({ ...parse(offer.string), icelite: 'ice-lite' }),
     });
     if (status === 404) throw new Error(`MediaMTX has no stream on the path ${pathName}`);
     this.sessionPath = headers.get('location');

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { calculateDigest, parseDigestHeader } from './digest';
 
-export const DEVICE_PASSWORD = 'p@ss:w%rd/7781';
+export const DEVICE_PASSWORD = 'p@ss#w%rd/x7781';
 
 /** A device's HTTP server, which accepts the user `admin` with `DEVICE_PASSWORD`. */
 export class FakeDevice {
