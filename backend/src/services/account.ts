@@ -5,6 +5,7 @@ import { UnauthenticatedError } from '../core/errors';
 import { User } from '../models/accounts';
 import type { Auth } from './auth/sessions';
 import { acceptPendingInvites } from './guests/inviteAcceptance';
+import { removeMemberships } from './people/removal';
 
 /** The app requests the account whenever it opens, which is what accepts a pending invite. */
 export async function getAccount(context: AppContext, { userId }: Auth): Promise<Account> {
@@ -28,4 +29,10 @@ export async function getAccount(context: AppContext, { userId }: Auth): Promise
     },
     memberships,
   };
+}
+
+/** Removing the last membership deletes the user. */
+export function deleteAccount(context: AppContext, auth: Auth): Promise<void> {
+  const membershipIds = auth.memberships.map((membership) => membership.id);
+  return removeMemberships(context, membershipIds);
 }

@@ -83,6 +83,7 @@ export function PhoneFrame({ title, initialEmail }: Props): ReactNode {
           <option value="cellular">Mobile data</option>
           <option value="none">No network</option>
         </select>
+        <button onClick={() => frameRef.current?.contentWindow?.closeApp()}>Close app</button>
       </div>
     </section>
   );

@@ -1,29 +1,11 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { EmptyState } from '../components/ui/EmptyState';
-import { QueryStatus } from '../components/ui/QueryStatus';
+import { PromptScreen } from '../components/ui/PromptScreen';
 import { Screen } from '../components/ui/Screen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { AccountContext, accountStore } from '../store/accountStore';
-import { useQuery } from '../store/query/queryStore';
 import { restoreSession, useSessionStore } from '../store/sessionStore';
 import { useTheme } from '../theme/ThemeProvider';
-import { SignedInNavigator } from './SignedInNavigator';
-
-function AccountLoader(): ReactNode {
-  const account = useQuery(accountStore, null);
-  if (!account.data)
-    return (
-      <Screen>
-        <QueryStatus query={account} />
-      </Screen>
-    );
-  return (
-    <AccountContext value={account.data}>
-      <SignedInNavigator />
-    </AccountContext>
-  );
-}
+import { SignedInApp } from './SignedInApp';
 
 export function RootNavigator(): ReactNode {
   const status = useSessionStore((state) => state.status);
@@ -32,16 +14,14 @@ export function RootNavigator(): ReactNode {
       <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />
       {status === 'restoring' && <Screen>{null}</Screen>}
       {status === 'signedOut' && <SignInScreen />}
-      {status === 'signedIn' && <AccountLoader />}
+      {status === 'signedIn' && <SignedInApp />}
       {status === 'keychainError' && (
-        <Screen>
-          <EmptyState
-            icon="lock-alert-outline"
-            title="Your sign-in could not be read"
-            message="Unlock your phone, then try again."
-            action={{ label: 'Try again', onPress: restoreSession }}
-          />
-        </Screen>
+        <PromptScreen
+          icon="lock-alert-outline"
+          title="Your sign-in could not be read"
+          message="Unlock your phone, then try again."
+          primaryAction={{ label: 'Try again', run: restoreSession }}
+        />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { DevicesScreen } from '../screens/DevicesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { PeopleScreen } from '../screens/PeopleScreen';
 import { SitesScreen } from '../screens/SitesScreen';
-import { useAccount, useMembership } from '../store/accountStore';
+import { useCanReceiveCalls, useMembership } from '../store/accountStore';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
 
@@ -14,17 +14,14 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { role } = useMembership();
-  // Calls cover every organisation; the management tabs cover only the selected one.
-  const canReadCalls = useAccount().memberships.some((membership) =>
-    hasPermission(membership.role, 'calls:read'),
-  );
+  const canReceiveCalls = useCanReceiveCalls();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      {canReadCalls && <Tab.Screen name="Calls" component={CallHistoryScreen} />}
+      {canReceiveCalls && <Tab.Screen name="Calls" component={CallHistoryScreen} />}
       {hasPermission(role, 'sites:read') && <Tab.Screen name="Sites" component={SitesScreen} />}
       {hasPermission(role, 'people:manage') && (
         <Tab.Screen name="People" component={PeopleScreen} />

@@ -1,14 +1,20 @@
-import { ROLE_LABELS } from '@foyer/contract/roles';
 import type { ReactNode } from 'react';
-import { Button } from '../components/ui/Button';
+import { AccountActions } from '../components/settings/AccountActions';
+import { OrganisationSection } from '../components/settings/OrganisationSection';
 import { ListItem } from '../components/ui/ListItem';
 import type { Option } from '../components/ui/options';
 import { Screen } from '../components/ui/Screen';
 import { Section } from '../components/ui/Section';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
-import { useAccount, useMembership } from '../store/accountStore';
-import { runMutation } from '../store/mutations';
-import { signOut } from '../store/sessionStore';
+import { SwitchRow } from '../components/ui/SwitchRow';
+import type { ScreenProps } from '../navigation/types';
+import { useAccount, useCanReceiveCalls } from '../store/accountStore';
+import { showErrorToast } from '../store/mutations';
+import {
+  disableQuickUnlock,
+  enableQuickUnlock,
+  useQuickUnlockStore,
+} from '../store/quickUnlockStore';
 import { setThemeMode, useThemeStore, type ThemeMode } from '../store/themeStore';
 
 const THEME_OPTIONS: Option<ThemeMode>[] = [
@@ -17,10 +23,15 @@ const THEME_OPTIONS: Option<ThemeMode>[] = [
   { value: 'dark', label: 'Dark', icon: 'weather-night' },
 ];
 
-export function SettingsScreen(): ReactNode {
+function setQuickUnlockEnabled(isEnabled: boolean): void {
+  (isEnabled ? enableQuickUnlock() : disableQuickUnlock()).catch(showErrorToast);
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { user } = useAccount();
-  const { orgName, role } = useMembership();
+  const canReceiveCalls = useCanReceiveCalls();
   const themeMode = useThemeStore((state) => state.mode);
+  const { status: quickUnlockStatus, sensorName } = useQuickUnlockStore();
   return (
     <Screen title="Settings">
       <SegmentedControl
@@ -31,9 +42,40 @@ export function SettingsScreen(): ReactNode {
       />
       <Section title="Account">
         <ListItem icon="account-outline" title={user.name} caption={user.email} />
-        <ListItem icon="domain" title={orgName} caption={ROLE_LABELS[role]} />
+        <ListItem
+          icon="cellphone-key"
+          title="Phones and passkeys"
+          onPress={() => navigation.navigate('PhonesAndPasskeys')}
+        />
       </Section>
-      <Button label="Sign out" variant="tonal" onPress={() => runMutation(signOut, 'Signed out')} />
+      <OrganisationSection />
+      <Section title="This phone">
+        {canReceiveCalls && (
+          <ListItem
+            icon="bell-check-outline"
+            title="Notification check"
+            caption="Make sure calls will ring"
+            onPress={() => navigation.navigate('NotificationCheck')}
+          />
+        )}
+        {sensorName === null ? (
+          <ListItem
+            icon="shield-lock-outline"
+            tone="neutral"
+            title="Quick unlock"
+            caption="Set up face or fingerprint unlock on this phone first"
+          />
+        ) : (
+          <SwitchRow
+            icon="shield-lock-outline"
+            title="Quick unlock"
+            caption={`Open Foyer with ${sensorName}`}
+            value={quickUnlockStatus !== 'disabled'}
+            onChange={setQuickUnlockEnabled}
+          />
+        )}
+      </Section>
+      <AccountActions />
     </Screen>
   );
 }

@@ -53,3 +53,8 @@ export function usePermission(permission: Permission, orgId?: string): boolean {
   );
   return membership !== undefined && hasPermission(membership.role, permission);
 }
+
+/** Calls cover every organisation of the user, not only the selected one. */
+export function useCanReceiveCalls(): boolean {
+  return useAccount().memberships.some(({ role }) => hasPermission(role, 'calls:read'));
+}

@@ -2,6 +2,10 @@ import { convertToApiError } from '../api/ApiError';
 import { showToast } from './feedbackStore';
 import { refreshQueries } from './query/queryStore';
 
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'error', message: convertToApiError(error).message });
+}
+
 /** Sends a change outside a form, shows its result as a toast, and resolves with whether it succeeded. */
 export async function runMutation(
   sendRequest: () => Promise<unknown>,
@@ -10,7 +14,7 @@ export async function runMutation(
   try {
     await sendRequest();
   } catch (error) {
-    showToast({ tone: 'error', message: convertToApiError(error).message });
+    showErrorToast(error);
     return false;
   }
   showToast({ tone: 'success', message: successMessage });

@@ -18,9 +18,9 @@ interface Props {
   isSiteShown: boolean;
 }
 
-function formatCaption({ entrance, isSiteShown }: Props): string {
+function formatCaption({ entrance, isSiteShown }: Props, separator: string): string {
   const location = isSiteShown
-    ? `${entrance.buildingName} · ${entrance.siteName}`
+    ? entrance.buildingName + separator + entrance.siteName
     : entrance.buildingName;
   return formatAccessRestriction(entrance) ?? location;
 }
@@ -40,7 +40,7 @@ export function EntranceRow(props: Props): ReactNode {
       <ListItem
         {...usePressHandlers(entrance)}
         title={entrance.name}
-        caption={formatCaption(props)}
+        caption={formatCaption(props, ' · ')}
         icon={ENTRANCE_TYPES[entrance.type].icon}
         tone={entrance.canUnlock ? 'primary' : 'neutral'}
         action={<UnlockButton entrance={entrance} variant="tonal" isCompact />}
@@ -65,7 +65,7 @@ export function FavouriteTile(props: Props): ReactNode {
           {entrance.name}
         </AppText>
         <AppText variant="small" color="neutral" numberOfLines={3}>
-          {formatCaption(props)}
+          {formatCaption(props, '\n')}
         </AppText>
       </Touchable>
       <UnlockButton entrance={entrance} isCompact />

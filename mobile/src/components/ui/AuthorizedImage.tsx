@@ -13,6 +13,7 @@ interface Props {
   label: string;
   placeholderIcon?: IconName;
   resizeMode?: 'cover' | 'contain';
+  blurRadius?: number;
   style: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +22,7 @@ export function AuthorizedImage({
   label,
   placeholderIcon = 'image-outline',
   resizeMode = 'cover',
+  blurRadius,
   style,
 }: Props): ReactNode {
   const [loadedImage, setLoadedImage] = useState<{ url: string; uri: string } | null>(null);
@@ -49,6 +51,7 @@ export function AuthorizedImage({
           aria-label={label}
           source={{ uri }}
           resizeMode={resizeMode}
+          blurRadius={blurRadius}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,0 +1,18 @@
+import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+const listeners = new Set<(state: AppStateStatus) => void>();
+
+// React Native's Jest mock of AppState stores no state and calls no listener.
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+});
+
+export function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  act(() => listeners.forEach((listener) => listener(state)));
+}
