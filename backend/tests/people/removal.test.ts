@@ -3,6 +3,7 @@ import { createMember } from '../../../test/support/factories';
 import { Membership, User } from '../../src/models/accounts';
 import { AccessEvent } from '../../src/models/logs';
 import { removeMemberships } from '../../src/services/people/removal';
+import { createAnsweredCall, createRingingCall, getCallState } from '../support/calls';
 import { createManagedSite, deletePerson, listSubjectEvents, postPerson } from '../support/people';
 import { backend, connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
@@ -97,4 +98,20 @@ it('removes no membership of a list that includes a last admin', async () => {
 
   await expect(removal).rejects.toMatchObject({ code: 'last_admin' });
   expect(await Membership.count({ where: { userId: site.admin.userId } })).toBe(2);
+});
+
+it('stops the ring of a removed resident before disconnecting their phone', async () => {
+  const { property, resident, phone, call } = await createRingingCall();
+
+  await deletePerson(await createMember(property, 'admin'), resident);
+
+  expect(await phone.waitForEvent('call:ended')).toMatchObject({ callId: call.id });
+});
+
+it('ends the call that a removed resident has answered', async () => {
+  const { property, resident, call } = await createAnsweredCall();
+
+  await deletePerson(await createMember(property, 'admin'), resident);
+
+  expect(await getCallState(call)).toMatchObject({ isEnded: true });
 });

@@ -2,7 +2,7 @@ const SHORT_WORD_PATTERN = /^\p{Script=Latin}{1,2}$/u;
 
 export interface SqlCondition {
   sql: string;
-  bind: Record<string, string>;
+  bind: Record<string, unknown>;
 }
 
 /** Returns a condition on the memberships alias `m`: its name or email contains every word of `search`. */
