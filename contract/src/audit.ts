@@ -12,6 +12,17 @@ export const auditActionSchema = z.enum([
 ]);
 export type AuditAction = z.output<typeof auditActionSchema>;
 
+export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
+  created: 'Created',
+  updated: 'Changed',
+  deleted: 'Deleted',
+  revoked: 'Revoked',
+  resent: 'Resent',
+  claimed: 'Added',
+  released: 'Released',
+  imported: 'Imported',
+};
+
 export const auditSubjectTypeSchema = z.enum([
   'organisation',
   'buildingGroup',
@@ -27,6 +38,21 @@ export const auditSubjectTypeSchema = z.enum([
   'camera',
 ]);
 export type AuditSubjectType = z.output<typeof auditSubjectTypeSchema>;
+
+export const AUDIT_SUBJECT_LABELS: Record<AuditSubjectType, string> = {
+  person: 'Person',
+  pin: 'PIN',
+  invite: 'Guest invite',
+  entrance: 'Entrance',
+  device: 'Device',
+  camera: 'Camera',
+  unit: 'Unit',
+  entranceGroup: 'Entrance group',
+  building: 'Building',
+  site: 'Site',
+  buildingGroup: 'Building group',
+  organisation: 'Organisation',
+};
 
 /** All three are text for admins to read, so that a row stays meaningful after a deletion. */
 export const auditChangeSchema = z.object({

@@ -1,11 +1,12 @@
 // Log rows copy the names and the timezone, so that they stay readable after a deletion.
+// The (scope, timezone, category, at, id) indexes serve services/logs/logRanges.ts.
 export const logsSql = `
 CREATE TABLE access_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
   site_id uuid REFERENCES sites ON DELETE SET NULL,
   site_name text NOT NULL,
-  timezone text NOT NULL,
+  timezone text COLLATE "C" NOT NULL,
   entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
   entrance_name text NOT NULL,
   user_id uuid REFERENCES users ON DELETE SET NULL,
@@ -14,17 +15,19 @@ CREATE TABLE access_events (
   pin_id uuid REFERENCES pins ON DELETE SET NULL,
   request_id uuid NOT NULL,
   method text NOT NULL CHECK (method IN ('app', 'pin', 'call', 'watch')),
-  result text NOT NULL
+  result text COLLATE "C" NOT NULL
     CHECK (result IN ('granted', 'denied_scope', 'denied_location', 'denied_offline', 'unconfirmed')),
   at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (user_id, entrance_id, request_id)
 );
+-- Each unlock leaves dead 'unconfirmed' index entries, which lists step over until the next vacuum.
+ALTER TABLE access_events SET (autovacuum_vacuum_scale_factor = 0.02);
 -- An incorrect keypad code has no user_id, so the constraint above does not deduplicate it.
 CREATE UNIQUE INDEX ON access_events (entrance_id, request_id) WHERE method = 'pin';
 CREATE INDEX ON access_events (pin_id, at) WHERE pin_id IS NOT NULL;
-CREATE INDEX ON access_events (org_id, at, id);
-CREATE INDEX ON access_events (site_id, at, id);
-CREATE INDEX ON access_events (entrance_id, at, id);
+CREATE INDEX ON access_events (org_id, timezone, result, at, id);
+CREATE INDEX ON access_events (site_id, timezone, result, at, id);
+CREATE INDEX ON access_events (entrance_id, timezone, result, at, id);
 
 CREATE TABLE images (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -40,18 +43,18 @@ CREATE TABLE camera_captures (
   org_id uuid NOT NULL REFERENCES organisations,
   site_id uuid REFERENCES sites ON DELETE SET NULL,
   site_name text NOT NULL,
-  timezone text NOT NULL,
+  timezone text COLLATE "C" NOT NULL,
   entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
   entrance_name text NOT NULL,
   camera_id uuid REFERENCES cameras ON DELETE SET NULL,
   camera_name text NOT NULL,
   image_id uuid REFERENCES images ON DELETE SET NULL,
-  trigger text NOT NULL CHECK (trigger IN ('call', 'unlock', 'denial', 'alarm')),
+  trigger text COLLATE "C" NOT NULL CHECK (trigger IN ('call', 'unlock', 'denial', 'alarm')),
   at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX ON camera_captures (org_id, at, id);
-CREATE INDEX ON camera_captures (site_id, at, id);
-CREATE INDEX ON camera_captures (entrance_id, at, id);
+CREATE INDEX ON camera_captures (org_id, timezone, trigger, at, id);
+CREATE INDEX ON camera_captures (site_id, timezone, trigger, at, id);
+CREATE INDEX ON camera_captures (entrance_id, timezone, trigger, at, id);
 CREATE INDEX ON camera_captures (camera_id);
 CREATE INDEX ON camera_captures (image_id);
 

@@ -10,7 +10,8 @@ import { Camera } from '../../models/devices';
 import { Entrance } from '../../models/properties';
 import { recordAuditEvent, type AuditValues } from '../audit';
 import type { Auth } from '../auth/sessions';
-import { listSitesInScope, requireMembership, requireSite } from '../authorization';
+import { requireSite } from '../authorization';
+import { listQueriedSites } from '../sites/scope';
 
 type CameraRow = Omit<CameraResponse, 'streamUrl'>;
 
@@ -22,7 +23,7 @@ const CAMERAS_SQL = `
   JOIN sites s ON s.id = camera.site_id
   JOIN controllers c ON c.id = camera.controller_id`;
 
-const SORT_KEY = 'lower(s.name), lower(camera.name), camera.id';
+const SORT_KEY = 's.name, camera.name, camera.id';
 const sortKeySchema = z.tuple([z.string(), z.string(), idSchema]);
 
 function serializeCamera(row: CameraRow): CameraResponse {
@@ -34,17 +35,15 @@ export async function listCameras(
   auth: Auth,
   query: PageQuery & { orgId: string; siteId?: string },
 ): Promise<Page<CameraResponse>> {
-  const sites = await listSitesInScope(requireMembership(auth, query.orgId, 'cctv:read'));
-  const siteIds = sites.map((site) => site.id);
-  if (query.siteId && !siteIds.includes(query.siteId)) throw new NotFoundError('Site');
+  const sites = await listQueriedSites(auth, query, 'cctv:read');
   const [siteName, name, id] = decodeCursor(sortKeySchema, query.cursor) ?? [null, null, null];
   const rows = await selectRows<CameraRow>(
     context,
     `${CAMERAS_SQL}
-     WHERE s.id = ANY ($siteIds) AND ($id::uuid IS NULL OR (${SORT_KEY}) > (lower($siteName), lower($name), $id))
+     WHERE s.id = ANY ($siteIds) AND ($id::uuid IS NULL OR (${SORT_KEY}) > ($siteName, $name, $id))
      ORDER BY ${SORT_KEY} LIMIT $limit`,
     {
-      siteIds: query.siteId ? [query.siteId] : siteIds,
+      siteIds: sites.map((site) => site.id),
       siteName,
       name,
       id,

@@ -1,8 +1,13 @@
+import type { ImageSize } from '@foyer/contract/common';
 import type { CaptureTrigger } from '@foyer/contract/logs';
+import { isScopedRole, isSiteInScope } from '@foyer/contract/roles';
 import type { AppContext } from '../../context';
 import { selectRows } from '../../core/database';
+import { NotFoundError } from '../../core/errors';
 import { CameraCapture } from '../../models/logs';
-import { storeImage } from '../images';
+import type { Auth } from '../auth/sessions';
+import { requireMembership } from '../authorization';
+import { readImage, storeImage } from '../images';
 
 interface EntranceCamera {
   orgId: string;
@@ -54,4 +59,20 @@ export function captureEntranceCamera(
   trigger: CaptureTrigger,
 ): void {
   context.backgroundTasks.trackTask('storeCapture', storeCapture(context, entranceId, trigger));
+}
+
+export async function getCaptureImage(
+  auth: Auth,
+  captureId: string,
+  size: ImageSize,
+): Promise<Buffer> {
+  const capture = await CameraCapture.findByPk(captureId);
+  if (!capture) throw new NotFoundError('Image');
+  const membership = requireMembership(auth, capture.orgId, 'logs:read', 'Image');
+  // siteId is null after the site's deletion, which leaves the capture in no scope.
+  const isVisible = capture.siteId
+    ? isSiteInScope(membership, capture.siteId)
+    : !isScopedRole(membership.role);
+  if (!isVisible) throw new NotFoundError('Image');
+  return readImage(capture.imageId, size);
 }

@@ -1,12 +1,16 @@
 import type { Camera } from '@foyer/contract/cameras';
+import type { CameraCapture } from '@foyer/contract/logs';
 import { CameraFormScreen } from '../../screens/CameraFormScreen';
 import { CameraScreen } from '../../screens/CameraScreen';
+import { CaptureScreen } from '../../screens/CaptureScreen';
 import { CctvScreen } from '../../screens/CctvScreen';
 import { EntranceCameraScreen } from '../../screens/EntranceCameraScreen';
+import { LogsScreen } from '../../screens/LogsScreen';
 import { Stack } from '../stack';
 
 export type LogParamList = {
   Logs: undefined;
+  Capture: { capture: CameraCapture };
   Cctv: undefined;
   Camera: { cameraId: string };
   CameraForm: { camera: Camera };
@@ -15,6 +19,8 @@ export type LogParamList = {
 
 export const logRoutes = (
   <>
+    <Stack.Screen name="Logs" component={LogsScreen} />
+    <Stack.Screen name="Capture" component={CaptureScreen} />
     <Stack.Screen name="Cctv" component={CctvScreen} />
     <Stack.Screen name="Camera" component={CameraScreen} />
     <Stack.Screen name="CameraForm" component={CameraFormScreen} />
