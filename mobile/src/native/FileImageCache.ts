@@ -11,8 +11,6 @@ function getImagePath(url: string): string {
 
 export class FileImageCache implements ImageCache {
   private readonly pendingLoads = new Map<string, Promise<string>>();
-  /** `Image` caches decoded pixels by URI, so an image that is downloaded again needs a new URI. */
-  private readonly imageVersions = new Map<string, number>();
   private clearCount = 0;
 
   loadImage(request: DownloadRequest): Promise<string> {
@@ -24,17 +22,12 @@ export class FileImageCache implements ImageCache {
   }
 
   async removeImage(url: string): Promise<void> {
-    this.imageVersions.set(url, this.getImageVersion(url) + 1);
     await deletePath(getImagePath(url));
   }
 
   async clearImages(): Promise<void> {
     this.clearCount += 1;
     await deletePath(IMAGES_DIRECTORY);
-  }
-
-  private getImageVersion(url: string): number {
-    return this.imageVersions.get(url) ?? 0;
   }
 
   private async resolveImageUri(request: DownloadRequest): Promise<string> {
@@ -45,7 +38,7 @@ export class FileImageCache implements ImageCache {
       await deletePath(path);
       throw new Error(`The image cache was cleared while loading ${request.url}`);
     }
-    return `${convertToFileUrl(path)}?version=${this.getImageVersion(request.url)}`;
+    return convertToFileUrl(path);
   }
 
   private async downloadImage(request: DownloadRequest, path: string): Promise<void> {

@@ -83,6 +83,11 @@ export async function showMissedCall({ callId, entranceName }: CallSummary): Pro
   });
 }
 
+/** A call that could not be verified is shown as missed, but may then turn out to be ringing. */
+export function cancelMissedCall(callId: string): Promise<void> {
+  return notifee.cancelDisplayedNotification(`missed-${callId}`);
+}
+
 export function clearNotifications(): Promise<void> {
   return notifee.cancelDisplayedNotifications();
 }

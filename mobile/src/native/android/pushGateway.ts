@@ -4,38 +4,24 @@ import type { CallEvents } from '../CallEvents';
 import { NativePushService } from '../specs/NativePushServiceAndroid';
 import { registerJsTask } from './jsTasks';
 
+async function startPushService(apiUrl: string, registry: PushRegistry): Promise<string> {
+  const storedToken = await NativePushService.getPushToken();
+  if (storedToken !== null) {
+    // Restarts a force-stopped service even if the backend is unreachable.
+    await NativePushService.startService(apiUrl, storedToken);
+    // Rotation reconnects the service, which must not interrupt the ring that launched the app.
+    if (AppState.currentState !== 'active') return storedToken;
+  }
+  const issuedToken = await registry.issuePushToken();
+  await NativePushService.startService(apiUrl, issuedToken);
+  return issuedToken;
+}
+
 export function createPushGateway(events: CallEvents, apiUrl: string): PushGateway {
-  let unregisterCount = 0;
-
-  async function register(registry: PushRegistry): Promise<string> {
-    const initialUnregisterCount = unregisterCount;
-    async function startService(pushToken: string): Promise<void> {
-      // The user can sign out while a token is being read or issued.
-      if (unregisterCount === initialUnregisterCount)
-        await NativePushService.startService(apiUrl, pushToken);
-    }
-
-    const storedToken = await NativePushService.getPushToken();
-    if (storedToken !== null) {
-      // Restarts a force-stopped service even if the backend is unreachable.
-      await startService(storedToken);
-      // Rotation reconnects the service, which must not interrupt the ring that launched the app.
-      if (AppState.currentState !== 'active') return storedToken;
-    }
-    const issuedToken = await registry.issuePushToken();
-    await startService(issuedToken);
-    return issuedToken;
-  }
-
-  function unregister(): Promise<void> {
-    unregisterCount += 1;
-    return NativePushService.stopService();
-  }
-
   registerJsTask('PushMessage', (payload) => events.emitPushPayload(JSON.parse(payload)));
   return {
-    register,
-    unregister,
+    register: (registry) => startPushService(apiUrl, registry),
+    unregister: () => NativePushService.stopService(),
     onMessage: (handler) => events.messages.subscribe(handler),
     onTap: (handler) => events.taps.subscribe(handler),
   };

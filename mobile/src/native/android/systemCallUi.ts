@@ -3,6 +3,7 @@ import { logError } from '../../utils/errors';
 import type { CallEvents } from '../CallEvents';
 import {
   cancelIncomingCall,
+  cancelMissedCall,
   clearNotifications,
   displayIncomingCall,
   showMissedCall,
@@ -34,6 +35,7 @@ export function createSystemCallUi(events: CallEvents): SystemCallUi {
       ringDisplays.set(call.callId, ringDisplay);
       keepAliveTask.start();
       await ringDisplay;
+      await cancelMissedCall(call.callId);
     },
 
     async markCallAnswered(call) {

@@ -31,6 +31,7 @@ type CallState = 'unreported' | 'ringing' | 'rejected' | 'answered' | 'ended';
 export class CallKitCall {
   private state: CallState = 'unreported';
   private ringTimer: ReturnType<typeof setTimeout> | undefined;
+  private endReason: CallEndReason | null = null;
   private isMuted = false;
   private readonly pendingMuteRequests: boolean[] = [];
 
@@ -40,7 +41,8 @@ export class CallKitCall {
   ) {}
 
   startRing(entranceName: string, timeoutMs: number): void {
-    if (this.state === 'unreported') {
+    // A call ends as failed if the backend is unreachable, and may still be ringing afterwards.
+    if (this.state === 'unreported' || this.endReason === 'failed') {
       RNCallKeep.displayIncomingCall(
         this.callId,
         entranceName,
@@ -67,7 +69,7 @@ export class CallKitCall {
 
   markEnded(reason: CallEndReason): void {
     if (this.state === 'ended') return;
-    this.setState('ended');
+    this.setState('ended', reason);
     if (reason === 'local') RNCallKeep.endCall(this.callId);
     else RNCallKeep.reportEndCallWithUUID(this.callId, END_REASON_CODES[reason]);
   }
@@ -111,9 +113,10 @@ export class CallKitCall {
     this.onAction({ type: 'mute', callId: this.callId, isMuted });
   }
 
-  private setState(state: CallState): void {
+  private setState(state: CallState, endReason: CallEndReason | null = null): void {
     clearTimeout(this.ringTimer);
     this.state = state;
+    this.endReason = endReason;
   }
 
   private setRingTimeout(timeoutMs: number): void {

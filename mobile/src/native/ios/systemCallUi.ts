@@ -2,7 +2,7 @@ import RNCallKeep, { type InitialEvents } from 'react-native-callkeep';
 import type { SystemCallUi } from '../../services/calling';
 import { logError } from '../../utils/errors';
 import type { CallEvents } from '../CallEvents';
-import { clearNotifications, showMissedCall } from '../notifications';
+import { cancelMissedCall, clearNotifications, showMissedCall } from '../notifications';
 import { CallAudioSession } from './CallAudioSession';
 import { CallKitCall } from './CallKitCall';
 
@@ -70,6 +70,7 @@ export function createSystemCallUi(events: CallEvents): SystemCallUi {
       // The user may already have answered or declined the call that AppDelegate reported.
       await initialReplay;
       getCall(callId).startRing(entranceName, timeoutMs);
+      await cancelMissedCall(callId);
     },
 
     dismissCallScreen() {

@@ -1,0 +1,78 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { listFiles, listMatches, readText, runReactNativeCli } from './support/projectFiles';
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'foyer-codegen-'));
+const { codegenConfig } = JSON.parse(readText('package.json'));
+
+function listModuleNames(platformSuffix: string) {
+  return listFiles('src/native/specs', `${platformSuffix}.ts`).map((filePath) =>
+    path.parse(filePath).name.replace('Native', ''),
+  );
+}
+
+/** Returns each method name with its parameter types, in lower case to equate boolean and Boolean. */
+function listSignatures(source: string, methodPattern: RegExp, parameterNamePattern: RegExp) {
+  return listMatches(source, methodPattern).map((method) =>
+    method.replace(parameterNamePattern, '').replace(/\s/g, '').toLowerCase(),
+  );
+}
+
+function listObjectiveCMethods(source: string) {
+  return listMatches(source.replace(/\s+/g, ' '), /- (\(void\)[^;{]+?) ?[;{]/g);
+}
+
+beforeAll(
+  () => runReactNativeCli('codegen', '--platform', 'all', '--outputPath', outputDirectory),
+  120_000,
+);
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+it.each(listModuleNames('Android'))(
+  'Kotlin overrides every generated method of %s',
+  (moduleName) => {
+    const specName = `Native${moduleName}Spec`;
+    const [javaPath] = listFiles(`${outputDirectory}/android/app/build`, `${specName}.java`);
+    const kotlinSource = listFiles('android/app', '.kt')
+      .map(readText)
+      .find((source) => source.includes(`${specName}(`));
+
+    const generatedSignatures = listSignatures(
+      readText(javaPath),
+      /abstract \w+ (\w+\(.*\));/g,
+      / \w+(?=[,)])/g,
+    );
+    const overriddenSignatures = listSignatures(
+      kotlinSource,
+      /override fun (\w+\([^)]*\))/g,
+      /\w+: /g,
+    );
+
+    expect(generatedSignatures).not.toEqual([]);
+    expect(overriddenSignatures).toEqual(expect.arrayContaining(generatedSignatures));
+  },
+);
+
+it.each(listModuleNames('Android'))('FoyerPackage registers %s', (moduleName) => {
+  const [packagePath] = listFiles('android/app', 'FoyerPackage.kt');
+
+  expect(readText(packagePath)).toContain(`Native${moduleName}Spec.NAME to`);
+});
+
+it.each(listModuleNames('IOS'))(
+  'the registered provider of %s implements every generated method',
+  (moduleName) => {
+    const [headerPath] = listFiles(`${outputDirectory}/build`, `${codegenConfig.name}.h`);
+    const [protocol] = listMatches(
+      readText(headerPath),
+      new RegExp(`@protocol Native${moduleName}Spec(.*?)@end`, 'gs'),
+    );
+    const providerSource = readText(
+      `ios/Foyer/${codegenConfig.ios.modulesProvider[moduleName]}.mm`,
+    );
+
+    expect(listObjectiveCMethods(providerSource)).toEqual(listObjectiveCMethods(protocol));
+  },
+);
