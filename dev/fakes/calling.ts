@@ -63,7 +63,7 @@ export class FakeSystemCallUi implements SystemCallUi {
   }
 
   async showMissedCall(call: CallSummary): Promise<void> {
-    this.missedCalls.push(call);
+    this.missedCalls = [call, ...this.missedCalls.filter(({ callId }) => callId !== call.callId)];
   }
 
   async clearNotifications(): Promise<void> {

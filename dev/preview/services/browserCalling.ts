@@ -80,12 +80,12 @@ class BrowserSystemCallUi extends FakeSystemCallUi {
   }
 
   override async showMissedCall(call: CallSummary): Promise<void> {
-    useSystemUiStore.setState(({ missedCalls }) => ({
-      missedCalls: [call, ...missedCalls.filter(({ callId }) => callId !== call.callId)],
-    }));
+    await super.showMissedCall(call);
+    useSystemUiStore.setState({ missedCalls: this.missedCalls });
   }
 
   override async clearNotifications(): Promise<void> {
+    await super.clearNotifications();
     useSystemUiStore.setState({ missedCalls: [] });
   }
 }

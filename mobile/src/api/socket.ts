@@ -64,6 +64,10 @@ export function reconnectSocket(): void {
   currentSocket?.disconnect().connect();
 }
 
+export function isSocketConnected(): boolean {
+  return currentSocket?.connected ?? false;
+}
+
 export function onSocketConnect(listener: () => void): Unsubscribe {
   connectListeners.add(listener);
   return () => connectListeners.delete(listener);
@@ -71,7 +75,7 @@ export function onSocketConnect(listener: () => void): Unsubscribe {
 
 /** Rejects if the socket is not connected within `CONNECT_TIMEOUT_MS`. */
 export async function waitForSocket(): Promise<void> {
-  if (currentSocket?.connected) return;
+  if (isSocketConnected()) return;
   const deadline = Date.now() + CONNECT_TIMEOUT_MS;
   await new Promise<void>((resolve) => {
     const timer = setTimeout(stopWaiting, CONNECT_TIMEOUT_MS);
@@ -83,7 +87,7 @@ export async function waitForSocket(): Promise<void> {
     }
   });
   // A suspended app can resume and connect before its overdue timer fires.
-  if (!currentSocket?.connected || Date.now() > deadline) throw createConnectionError();
+  if (!isSocketConnected() || Date.now() > deadline) throw createConnectionError();
 }
 
 export function onServerEvent<Name extends ServerEventName>(

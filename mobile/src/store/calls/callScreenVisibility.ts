@@ -11,7 +11,7 @@ export function registerCallOverlay(): Unsubscribe {
   return () => overlayCountStore.setState((count) => count - 1);
 }
 
-/** A mounted overlay is not sufficient: iOS also mounts the app when a push launches it. */
+/** A mounted overlay is not sufficient: an app in the background stays mounted. */
 export function isCallScreenVisible(): boolean {
   return (
     overlayCountStore.getState() > 0 &&

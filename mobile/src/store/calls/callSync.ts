@@ -1,6 +1,7 @@
 import type { Call } from '@foyer/contract/calls';
 import { convertToApiError } from '../../api/ApiError';
 import { getCall, listLiveCalls } from '../../api/calls';
+import { logError } from '../../utils/errors';
 import { getServerTime } from '../../utils/serverClock';
 import { isSignedIn, restoreSession } from '../sessionStore';
 import { sendEndRequest, switchToCall } from './callActions';
@@ -38,13 +39,20 @@ export async function syncCall(callId: string): Promise<void> {
   }
 }
 
-/** Applies whatever happened while the app was closed, suspended or disconnected. */
-export async function syncLiveCalls(): Promise<void> {
-  await restoreSession();
-  if (!isSignedIn()) return;
-  const liveCalls = await listLiveCalls();
+async function applyLiveCalls(liveCalls: Call[]): Promise<void> {
   const unlistedCallIds = listOngoingCalls()
     .map(({ call }) => call.id)
     .filter((callId) => !liveCalls.some(({ id }) => id === callId));
   await Promise.all([...liveCalls.map(applyCallState), ...unlistedCallIds.map(syncCall)]);
+}
+
+/** Applies whatever happened while the app was closed, suspended or disconnected. Never rejects. */
+export async function syncLiveCalls(): Promise<void> {
+  await restoreSession();
+  try {
+    if (isSignedIn()) await applyLiveCalls(await listLiveCalls());
+  } catch (error) {
+    // A request that outlives its session is expected to fail.
+    if (isSignedIn()) logError(error);
+  }
 }

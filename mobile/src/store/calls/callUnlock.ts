@@ -5,7 +5,7 @@ import { getServices } from '../../services';
 import { logError } from '../../utils/errors';
 import { requestUnlock } from '../unlockRequests';
 import { handleRequestError, resolveCall, sendEndRequest } from './callActions';
-import { finishCall } from './callLifecycle';
+import { findEndReason, finishCall } from './callLifecycle';
 import { findOngoingCall, updateCall, useCallStore } from './callStore';
 import { syncCall } from './callSync';
 
@@ -30,6 +30,7 @@ export async function markDoorOpen(callId: string): Promise<void> {
     setTimeout(() => clearDoorOpenNotice(callId), DOOR_OPEN_NOTICE_DURATION_MS);
     return;
   }
+  if (findEndReason(callId)) return;
   // The unlock made this phone the answerer, but its user did not choose to talk.
   await Promise.all([sendEndRequest(callId, true), finishCall(callId, 'local')]);
 }

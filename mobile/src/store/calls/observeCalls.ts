@@ -21,7 +21,7 @@ function dismissEmptyCallScreen(): void {
 
 /** Android can start the lock-screen Activity in a new process, or after its call has ended. */
 export async function loadLockScreenCalls(): Promise<void> {
-  await syncLiveCalls().catch(logError);
+  await syncLiveCalls();
   dismissEmptyCallScreen();
 }
 
@@ -36,8 +36,8 @@ export function observeCalls(): Unsubscribe {
     observeCallEvents(),
     observeCallMedia(),
     observePushRegistration(),
-    onSocketConnect(() => syncLiveCalls().catch(logError)),
-    onServerEvent('access:changed', () => syncLiveCalls().catch(logError)),
+    onSocketConnect(syncLiveCalls),
+    onServerEvent('access:changed', syncLiveCalls),
     onSessionStatus('signedOut', handleSignOut),
     useCallStore.subscribe((_state, previousState) => {
       if (hasCallScreenContent(previousState)) dismissEmptyCallScreen();

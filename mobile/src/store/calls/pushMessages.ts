@@ -1,4 +1,7 @@
 import type { PushMessage } from '@foyer/contract/push';
+import { AppState } from 'react-native';
+import { listLiveCalls } from '../../api/calls';
+import { isSocketConnected, reconnectSocket } from '../../api/socket';
 import { getServices } from '../../services';
 import type { NotificationTap } from '../../services/calling';
 import { logError } from '../../utils/errors';
@@ -6,8 +9,13 @@ import { getServerTime } from '../../utils/serverClock';
 import { restoreSession, useSessionStore } from '../sessionStore';
 import { findEndReason, finishCall } from './callLifecycle';
 import { getRemainingRingMs } from './callRules';
-import { findOngoingCall, setCallScreenMinimized, useCallStore } from './callStore';
-import { syncCall, syncLiveCalls } from './callSync';
+import {
+  findOngoingCall,
+  listOngoingCalls,
+  setCallScreenMinimized,
+  useCallStore,
+} from './callStore';
+import { syncCall } from './callSync';
 import { startTestRing } from './testRing';
 
 type TestRingMessage = Extract<PushMessage, { type: 'test:ring' }>;
@@ -18,10 +26,20 @@ async function handleTestRing({
   ringDeadline,
 }: TestRingMessage): Promise<void> {
   // The response sets the server clock, against which `ringDeadline` is checked.
-  await syncLiveCalls();
+  await listLiveCalls();
   const timeoutMs = getRemainingRingMs(ringDeadline, getServerTime());
   if (timeoutMs > 0) await startTestRing({ callId, entranceName, timeoutMs });
   else await getServices().systemCallUi.endCall(callId, 'missed');
+}
+
+function verifyMessage(message: PushMessage): Promise<void> {
+  return message.type === 'test:ring' ? handleTestRing(message) : syncCall(message.callId);
+}
+
+/** A suspended app fires no ping timeout, so its socket can report a dead connection as connected. */
+function reconnectSuspendedSocket(): void {
+  const wasIdle = AppState.currentState !== 'active' && listOngoingCalls().length === 0;
+  if (wasIdle && isSocketConnected()) reconnectSocket();
 }
 
 /** Stops the ring without recording an end, so that a reconnect can still find the call live. */
@@ -52,8 +70,10 @@ export async function handlePushMessage(message: PushMessage): Promise<void> {
   if (message.type === 'call:ring' && findOngoingCall(callId)) return;
   if (message.type === 'call:ring-stopped' && findEndReason(callId)) return;
 
+  if (message.type === 'call:ring') reconnectSuspendedSocket();
   try {
-    await (message.type === 'test:ring' ? handleTestRing(message) : syncCall(callId));
+    // The first request after a wake-up can fail on a stale keep-alive connection.
+    await verifyMessage(message).catch(() => verifyMessage(message));
   } catch (error) {
     logError(error);
     await handleUnverifiedMessage(message);

@@ -28,11 +28,11 @@ export function observePushRegistration(): Unsubscribe {
     try {
       await pushGateway.register({ issuePushToken, savePushToken });
     } catch (error) {
+      // The user can sign out while the request is in progress.
+      if (!isSignedIn()) return;
       logError(error);
       retryTimer ??= setTimeout(registerPush, RETRY_DELAY_MS);
     }
-    // The user can sign out while the request is in progress.
-    if (!isSignedIn()) unregisterPush();
   }
 
   return combineSubscriptions([
