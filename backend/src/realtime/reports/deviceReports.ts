@@ -1,5 +1,6 @@
 import { recordRelayResult } from '../../services/access/relayCommands';
 import { recordHeartbeat } from '../../services/controllers/connections';
+import { recordDeviceEvent } from '../../services/devices/deviceEvents';
 import { deleteClosedMediaSession } from '../../services/media/mediaSessions';
 import type { ReportHandlers } from './types';
 
@@ -7,6 +8,10 @@ export const deviceReportHandlers: ReportHandlers = {
   'controller:heartbeat': async (context, connection, heartbeat) => {
     await recordHeartbeat(context, connection, heartbeat);
     return { serverTime: new Date().toISOString() };
+  },
+  'device:event': async (context, { controllerId }, event) => {
+    await recordDeviceEvent(context, controllerId, event);
+    return null;
   },
   'relay:result': async (context, { controllerId }, { commandId, status }) => {
     await recordRelayResult(context, controllerId, commandId, status);

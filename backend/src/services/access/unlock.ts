@@ -27,6 +27,8 @@ export interface UnlockRequest extends UnlockAttempt {
   userId: string | null;
   /** For the `pin` method: the PIN, if the code is valid for this entrance now. */
   pinId?: string;
+  /** A controller test, authorised by its caller, needs no grant and no location. */
+  isControllerTest?: boolean;
   /** Runs once the checks have passed. If it throws, nothing is stored or pulsed. */
   onAuthorized?: () => Promise<void>;
 }
@@ -44,12 +46,16 @@ const INSERT_EVENT_SQL = `
   ON CONFLICT DO NOTHING
   RETURNING id, result`;
 
+function findAccessError(target: UnlockTarget, request: UnlockRequest): UnlockError | null {
+  if (request.isControllerTest) return null;
+  if (request.method === 'pin') return request.pinId ? null : new UnlockError('denied_scope');
+  if (!target.hasAccess) return new UnlockError('denied_scope');
+  return findLocationError(target, request.location);
+}
+
 function findDenial(target: UnlockTarget, request: UnlockRequest): UnlockError | null {
-  const isPin = request.method === 'pin';
-  const isAuthorized = isPin ? request.pinId !== undefined : target.hasAccess;
-  if (!isAuthorized) return new UnlockError('denied_scope');
-  const locationError = isPin ? null : findLocationError(target, request.location);
-  if (locationError) return locationError;
+  const accessError = findAccessError(target, request);
+  if (accessError) return accessError;
   return target.relayAddress ? null : new UnlockError('denied_offline');
 }
 

@@ -1,6 +1,7 @@
 import type { Permission } from '@foyer/contract/roles';
-import { NotFoundError } from '../../core/errors';
-import type { Site } from '../../models/properties';
+import type { Transaction } from 'sequelize';
+import { NotFoundError, ValidationError } from '../../core/errors';
+import { Site } from '../../models/properties';
 import type { Auth, AuthMembership } from '../auth/sessions';
 import { listSitesInScope, requireMembership, requireSite } from '../authorization';
 
@@ -32,4 +33,25 @@ export async function listQueriedSites(
   const site = sites.find(({ id }) => id === siteId);
   if (!site) throw new NotFoundError('Site');
   return [site];
+}
+
+interface RowReference {
+  row: { siteId: string | null } | null | undefined;
+  field: string;
+  resourceName: string;
+}
+
+/** Checks an id in a request body: 422 for another site of the organisation, and otherwise 404. */
+export async function assertRowIsAtSite(
+  site: Site,
+  { row, field, resourceName }: RowReference,
+  transaction: Transaction,
+): Promise<void> {
+  if (row?.siteId === site.id) return;
+  const otherSite = row?.siteId ? await Site.findByPk(row.siteId, { transaction }) : null;
+  if (otherSite?.orgId !== site.orgId) throw new NotFoundError(resourceName);
+  throw new ValidationError({
+    field,
+    message: `That ${resourceName.toLowerCase()} is at ${otherSite.name}. Choose one at ${site.name}.`,
+  });
 }
