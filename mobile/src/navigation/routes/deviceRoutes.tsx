@@ -1,3 +1,23 @@
-export type DeviceParamList = { DeviceDetail: { controllerId: string } };
+import type { ControllerLabel } from '@foyer/contract/controllerLabel';
+import type { TestReportParams } from '@foyer/contract/deviceHistory';
+import { AddDeviceScreen } from '../../screens/AddDeviceScreen';
+import { ClaimDeviceScreen } from '../../screens/ClaimDeviceScreen';
+import { DeviceDetailScreen } from '../../screens/DeviceDetailScreen';
+import { TestReportScreen } from '../../screens/TestReportScreen';
+import { Stack } from '../stack';
 
-export const deviceRoutes = <></>;
+export type DeviceParamList = {
+  DeviceDetail: { controllerId: string };
+  AddDevice: undefined;
+  ClaimDevice: { label?: ControllerLabel };
+  TestReport: TestReportParams;
+};
+
+export const deviceRoutes = (
+  <>
+    <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+    <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+    <Stack.Screen name="ClaimDevice" component={ClaimDeviceScreen} />
+    <Stack.Screen name="TestReport" component={TestReportScreen} />
+  </>
+);
