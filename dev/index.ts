@@ -19,7 +19,7 @@ const backend = await startLocalBackend({
   DATABASE_URL: DEV_DATABASE_URL,
   PORT: process.env.PORT ?? String(DEV_BACKEND_PORT),
 });
-await seedDatabase();
+await seedDatabase(backend.context);
 
 const hardware = new SampleHardware(backend.url, backend.context.logger);
 await hardware.start();

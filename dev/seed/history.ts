@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import dayjs from 'dayjs';
+import { Membership } from '../../backend/src/models/accounts';
+import { UnitOccupant, type Unit } from '../../backend/src/models/properties';
 import { storeImage } from '../../backend/src/services/images';
 
 const HISTORY_DAY_COUNT = 28;
@@ -29,4 +31,12 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
 export async function seedImage(orgId: string, assetName: string): Promise<string> {
   const content = await readFile(new URL(`../hardware/assets/${assetName}.jpg`, import.meta.url));
   return (await storeImage(orgId, content)).id;
+}
+
+export async function listOccupants(units: Unit[]): Promise<Membership[]> {
+  const occupants = await UnitOccupant.findAll({ where: { unitId: units.map((unit) => unit.id) } });
+  return Membership.findAll({
+    where: { id: occupants.map((occupant) => occupant.membershipId) },
+    order: ['name'],
+  });
 }

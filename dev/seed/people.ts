@@ -21,6 +21,9 @@ export const TEST_LOGINS = {
   guest: { name: 'Gabriel Silva', email: 'gabriel@example.com', role: 'guest' },
 } satisfies Record<string, SamplePerson>;
 
+/** The resident's PIN for the main lobby. */
+export const SAMPLE_PIN_CODE = '24681357';
+
 const RESIDENT_NAMES_BY_UNIT = {
   'Flat 1': 'Hannah Whitfield',
   'Flat 2': 'Jakub Nowak',

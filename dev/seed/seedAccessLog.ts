@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { AccessResult } from '@foyer/contract/unlock';
-import { Membership } from '../../backend/src/models/accounts';
 import { Camera } from '../../backend/src/models/devices';
 import { AccessEvent, CameraCapture } from '../../backend/src/models/logs';
-import { Entrance, Unit, UnitOccupant, type Site } from '../../backend/src/models/properties';
-import { getCyclicItem, listPastTimes, seedImage } from './history';
+import { Entrance, Unit, type Site } from '../../backend/src/models/properties';
+import { getCyclicItem, listOccupants, listPastTimes, seedImage } from './history';
 
 const METHODS = ['app', 'app', 'pin', 'app', 'watch'] as const;
 const ASSET_NAMES_BY_CAMERA_KEY: Record<string, string> = {
@@ -19,17 +18,8 @@ function chooseResult(entrance: Entrance, index: number): AccessResult {
   return index % 23 === 8 ? 'denied_scope' : 'granted';
 }
 
-async function listResidents(site: Site): Promise<Membership[]> {
-  const units = await Unit.findAll({ where: { siteId: site.id } });
-  const occupants = await UnitOccupant.findAll({ where: { unitId: units.map((unit) => unit.id) } });
-  return Membership.findAll({
-    where: { id: occupants.map((occupant) => occupant.membershipId) },
-    order: ['name'],
-  });
-}
-
 export async function seedAccessLog(site: Site): Promise<void> {
-  const residents = await listResidents(site);
+  const residents = await listOccupants(await Unit.findAll({ where: { siteId: site.id } }));
   for (const entrance of await Entrance.findAll({ where: { siteId: site.id } })) {
     const location = {
       orgId: site.orgId,

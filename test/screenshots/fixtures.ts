@@ -19,7 +19,7 @@ interface TestFixtures {
 export const test = acceptanceTest.extend<TestFixtures, { sampleHardware: SampleHardware }>({
   sampleHardware: [
     async ({ stack: { backend } }, use) => {
-      await seedDatabase();
+      await seedDatabase(backend.context);
       const hardware = new SampleHardware(backend.url, backend.context.logger);
       await hardware.start();
       await use(hardware);

@@ -28,7 +28,6 @@ CREATE TABLE memberships (
   CHECK (role IN ('operator', 'engineer') OR scope_site_ids = '{}'),
   CHECK (role = 'resident' OR num_nonnulls(move_in_date, move_out_date) = 0)
 );
-CREATE INDEX memberships_by_name ON memberships (org_id, lower(name), id);
 CREATE INDEX memberships_of_staff ON memberships (org_id) WHERE role IN ('admin', 'operator', 'engineer');
 
 CREATE TABLE passkeys (

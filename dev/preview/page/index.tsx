@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { TEST_LOGINS } from '../../seed/people';
+import { SAMPLE_PIN_CODE, TEST_LOGINS } from '../../seed/people';
 import type { DevState } from '../../server/stateRouter';
 import { fetchDevState } from './devApi';
 import { HardwareColumn } from './HardwareColumn';
@@ -33,6 +33,7 @@ function DevPage(): ReactNode {
           <h2>Foyer development</h2>
           <p>
             Press <b>Flat 12</b> on the door panel to ring Maya and Tom. Answer, talk, then unlock.
+            Maya’s PIN is {SAMPLE_PIN_CODE}.
           </p>
           <button onClick={() => setHasSecondPhone(!hasSecondPhone)}>
             {hasSecondPhone ? 'Remove the second phone' : 'Add a second phone'}

@@ -30,8 +30,8 @@ const AUTH_SQL = `
         'role', role, 'scopeSiteIds', scope_site_ids)
       FROM memberships WHERE user_id = s.user_id
     ) AS memberships
-  FROM sessions s
-  WHERE s.token_hash = $tokenHash AND s.last_used_at > now() - interval '1 year'`;
+  FROM active_sessions s
+  WHERE s.token_hash = $tokenHash`;
 
 export async function findAuthByToken(context: AppContext, token: string): Promise<Auth | null> {
   const [row] = await selectRows<Auth & { isLastUseStale: boolean }>(context, AUTH_SQL, {
