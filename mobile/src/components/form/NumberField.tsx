@@ -10,7 +10,8 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
 export function NumberField({
   value = null,
   onChange,
-  inputMode = 'numeric',
+  keyboardType,
+  inputMode = keyboardType ? undefined : 'numeric',
   ...fieldProps
 }: Props): ReactNode {
   const [typedText, setTypedText] = useState('');
@@ -28,5 +29,13 @@ export function NumberField({
 
   // Partial input such as "51." stays as typed while it still represents `value`.
   const text = Object.is(parseNumber(typedText), value) ? typedText : String(value ?? '');
-  return <TextField {...fieldProps} inputMode={inputMode} value={text} onChange={handleChange} />;
+  return (
+    <TextField
+      {...fieldProps}
+      keyboardType={keyboardType}
+      inputMode={inputMode}
+      value={text}
+      onChange={handleChange}
+    />
+  );
 }
