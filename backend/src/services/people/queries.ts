@@ -52,15 +52,16 @@ export async function listPeople(
   const actor = requireMembership(auth, query.orgId, 'people:manage');
   const [sortText, id] = decodeCursor(sortKeySchema, query.cursor) ?? [null, null];
   const search = createSearchCondition(query.search);
+  // The subquery reads only indexed columns, so that a common term is matched without reading the table.
   const rows = await selectRows<PersonSummary & { sortText: string }>(
     context,
     `SELECT ${SUMMARY_COLUMNS}, m.search_text AS "sortText"
      FROM (
-       SELECT * FROM memberships m
+       SELECT m.id, m.search_text FROM memberships m
        WHERE m.org_id = $orgId AND ${getVisibilityCondition(actor)} AND ${search.sql}
          AND ($id::uuid IS NULL OR (m.search_text, m.id) > ($sortText, $id))
        ORDER BY m.search_text, m.id LIMIT $limit
-     ) m ORDER BY m.search_text, m.id`,
+     ) page JOIN memberships m USING (id) ORDER BY page.search_text, page.id`,
     { ...getScopeBind(actor), ...search.bind, sortText, id, limit: query.limit + 1 },
   );
   const page = createPage(rows, query.limit, (row) => [row.sortText, row.id]);

@@ -1,0 +1,63 @@
+import type { Entrance } from '@foyer/contract/entrances';
+import type { SiteTree } from '@foyer/contract/sites';
+import { ENTRANCE_TYPES } from '../entrances/entranceLabels';
+import type { Option } from '../ui/options';
+
+export type EntranceChoice = Pick<
+  Entrance,
+  'id' | 'name' | 'type' | 'siteId' | 'siteName' | 'buildingName' | 'timezone'
+>;
+
+/** An entrance or an entrance group. */
+export interface GrantTarget extends Option<string> {
+  field: 'entranceId' | 'entranceGroupId';
+  timezone: string;
+}
+
+export function listEntranceChoices({ sites, buildings, entrances }: SiteTree): EntranceChoice[] {
+  const buildingNames = new Map(buildings.map(({ id, name }) => [id, name]));
+  return sites.flatMap(({ id: siteId, name: siteName, timezone }) =>
+    entrances
+      .filter((entrance) => entrance.siteId === siteId)
+      .map((entrance) => {
+        const buildingName = buildingNames.get(entrance.buildingId) ?? '';
+        return { ...entrance, siteName, timezone, buildingName };
+      }),
+  );
+}
+
+export function createEntranceOption(entrance: EntranceChoice): Option<string> {
+  return {
+    value: entrance.id,
+    label: entrance.name,
+    caption: `${entrance.buildingName} · ${entrance.siteName}`,
+    icon: ENTRANCE_TYPES[entrance.type].icon,
+  };
+}
+
+/** Returns the timezone of the first selected entrance, or with no selection of the first entrance. */
+export function getSelectionTimezone(entrances: EntranceChoice[], selectedIds: string[]): string {
+  const entrance = entrances.find(({ id }) => id === selectedIds[0]) ?? entrances[0];
+  return entrance?.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function listGrantTargets(tree: SiteTree): GrantTarget[] {
+  const groups = tree.sites.flatMap((site) =>
+    tree.entranceGroups
+      .filter((group) => group.siteId === site.id)
+      .map((group): GrantTarget => ({
+        value: group.id,
+        label: group.name,
+        caption: `Entrance group · ${site.name}`,
+        icon: 'select-group',
+        field: 'entranceGroupId',
+        timezone: site.timezone,
+      })),
+  );
+  const entrances = listEntranceChoices(tree).map((entrance): GrantTarget => ({
+    ...createEntranceOption(entrance),
+    field: 'entranceId',
+    timezone: entrance.timezone,
+  }));
+  return [...groups, ...entrances];
+}
