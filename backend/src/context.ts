@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 import type { Config } from './config';
@@ -10,6 +11,8 @@ export interface AppContext {
   config: Config;
   logger: Logger;
   sequelize: Sequelize;
+  /** An export holds a connection for a whole download, so it does not share the pool of unlocks. */
+  exportPool: Pool;
   realtime: Realtime;
   metrics: Metrics;
   backgroundTasks: BackgroundTasks;

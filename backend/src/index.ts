@@ -6,10 +6,16 @@ const logger = createLogger();
 
 try {
   const backend = await startBackend(loadConfig(process.env), logger);
-  logger.info({ port: backend.port }, 'Backend listening');
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => backend.stop());
+  // The listeners stay registered, because npm forwards a second copy of a terminal's signal.
+  const signalReceived = new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  logger.info({ port: backend.port, metricsPort: backend.metricsPort }, 'Backend listening');
+  await signalReceived;
+  logger.info('Backend stopping');
+  await backend.stop();
 } catch (error) {
   if (error instanceof ConfigError) console.error(error.message);
-  else logger.fatal({ err: error }, 'Backend failed to start');
+  else logger.fatal({ err: error }, 'Backend failed');
   process.exit(1);
 }

@@ -8,7 +8,9 @@ import { createApp } from './app';
 import type { Config } from './config';
 import type { AppContext } from './context';
 import { BackgroundTasks } from './core/BackgroundTasks';
+import { MAX_CONCURRENT_EXPORTS } from './core/limits';
 import { createMetrics } from './core/metrics';
+import { createPgPool } from './core/pgPool';
 import { openDatabase } from './models';
 import { registerControllerNamespace } from './realtime/controllerNamespace';
 import { createRealtime } from './realtime/createRealtime';
@@ -54,6 +56,7 @@ export async function startBackend(config: Config, logger: Logger): Promise<Back
     config,
     logger,
     sequelize,
+    exportPool: createPgPool(config.DATABASE_URL, MAX_CONCURRENT_EXPORTS, logger),
     realtime,
     metrics: createMetrics(realtime),
     backgroundTasks,
@@ -86,6 +89,7 @@ export async function startBackend(config: Config, logger: Logger): Promise<Back
       realtime.controllers.cancelPendingCommands();
       await backgroundTasks.waitUntilIdle();
       await realtime.adapterPool.end();
+      await context.exportPool.end();
       await sequelize.close();
     },
   };

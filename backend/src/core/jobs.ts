@@ -19,6 +19,9 @@ export interface WorkerDefinitions {
   periodicTasks?: PeriodicTask[];
 }
 
+/** Further attempts after `maxAttempts`, in case a crash interrupts the one that stores the result. */
+export const RECOVERY_ATTEMPT_COUNT = 2;
+
 /** With `transaction`, the job exists only if that transaction commits. */
 export async function enqueueJob<Payload>(
   context: AppContext,
@@ -29,8 +32,20 @@ export async function enqueueJob<Payload>(
   await context.sequelize.query(
     'SELECT graphile_worker.add_job($name, $payload::json, max_attempts := $maxAttempts)',
     {
-      bind: { name: job.name, payload: JSON.stringify(payload), maxAttempts: job.maxAttempts },
+      bind: {
+        name: job.name,
+        payload: JSON.stringify(payload),
+        maxAttempts: job.maxAttempts + RECOVERY_ATTEMPT_COUNT,
+      },
       transaction,
     },
   );
+}
+
+/** graphile-worker itself leaves the jobs of a killed process locked for four hours. */
+export async function unlockStalledJobs(context: AppContext): Promise<void> {
+  await context.sequelize.query(`
+    SELECT graphile_worker.force_unlock_workers(ARRAY(
+      SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'
+    ))`);
 }

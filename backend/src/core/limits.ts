@@ -7,6 +7,8 @@ export const MAX_SOCKET_MESSAGE_BYTES = 3_000_000;
 /** A push connection sends only its handshake. */
 export const MAX_PUSH_SOCKET_MESSAGE_BYTES = 4_000;
 
+export const MAX_CONCURRENT_EXPORTS = 4;
+
 // Each node counts these limits in memory, so that they add no query to a request.
 
 /** Allows each of 200 residents behind one address ten requests a second. */

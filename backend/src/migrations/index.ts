@@ -62,12 +62,20 @@ export async function migrateDatabase(
        CREATE TABLE IF NOT EXISTS schema_migrations (name text PRIMARY KEY)`,
       { transaction },
     );
+    const storage = createStorage(sequelize, transaction);
+    const appliedNames = await storage.executed({ context: {} });
+    const unknownName = appliedNames.find(
+      (name) => !knownMigrations.some((known) => known.name === name),
+    );
+    if (unknownName) {
+      throw new Error(`The database has migration ${unknownName}, which requires a later version`);
+    }
     const umzug = new Umzug({
       migrations: knownMigrations.map(({ name, sql }) => ({
         name,
         up: () => sequelize.query(sql, { transaction }),
       })),
-      storage: createStorage(sequelize, transaction),
+      storage,
       logger: undefined,
     });
     await umzug.up();

@@ -2,7 +2,7 @@ import { PUSH_SOCKET_EVENT } from '@foyer/contract/push';
 import type { Socket } from 'socket.io';
 import type { AppContext } from '../context';
 import { listLiveCalls } from '../services/calls/history';
-import { createRingMessage } from '../services/calls/ring';
+import { createRingMessage } from '../services/push/messages';
 import { authenticatePushConnection, type PushConnectionAuth } from '../services/push/pushTokens';
 import { authenticateHandshakes } from './socketRequests';
 

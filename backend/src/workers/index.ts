@@ -1,7 +1,12 @@
 import { Logger as WorkerLogger, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { AppContext } from '../context';
-import type { PeriodicTask } from '../core/jobs';
+import {
+  RECOVERY_ATTEMPT_COUNT,
+  unlockStalledJobs,
+  type PeriodicTask,
+  type WorkerDefinitions,
+} from '../core/jobs';
 import { createPgPool } from '../core/pgPool';
 import { accountWorkers } from './accountWorkers';
 import { callWorkers } from './callWorkers';
@@ -10,14 +15,24 @@ import { logWorkers } from './logWorkers';
 import { peopleWorkers } from './peopleWorkers';
 
 const JOB_CONCURRENCY = 4;
+const STALLED_JOB_POLL_INTERVAL_MS = 10_000;
 
-const definitions = [accountWorkers, callWorkers, deviceWorkers, logWorkers, peopleWorkers];
+const definitions: WorkerDefinitions[] = [
+  { periodicTasks: [{ intervalMs: STALLED_JOB_POLL_INTERVAL_MS, run: unlockStalledJobs }] },
+  accountWorkers,
+  callWorkers,
+  deviceWorkers,
+  logWorkers,
+  peopleWorkers,
+];
 
 function startJobRunner(context: AppContext, pgPool: Pool): Promise<Runner> {
   const taskList: TaskList = {};
   for (const job of definitions.flatMap(({ jobs = [] }) => jobs)) {
     taskList[job.name] = (payload, helpers) =>
-      job.run(context, payload, { isLast: helpers.job.attempts >= helpers.job.max_attempts });
+      job.run(context, payload, {
+        isLast: helpers.job.attempts >= helpers.job.max_attempts - RECOVERY_ATTEMPT_COUNT,
+      });
   }
   const logger = new WorkerLogger(
     () => (level, message) => context.logger[level === 'error' ? 'error' : 'debug'](message),

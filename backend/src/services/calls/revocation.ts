@@ -14,8 +14,9 @@ const DELETE_REVOKED_RECIPIENTS_SQL = `
   WHERE r.call_id = ringing.id AND NOT r.is_declined AND r.membership_id <> ALL (ringing.membership_ids)
   RETURNING r.call_id AS "callId", r.user_id AS "userId"`;
 
-const REVOKED_ANSWERER_CONDITION =
-  'c.answered_at IS NOT NULL AND NOT can_answer_call(c, c.answerer_session_id)';
+const REVOKED_CALL_CONDITION = `(${NO_RECIPIENT_CONDITION})
+  OR (c.answered_at IS NOT NULL AND NOT can_answer_call(c, c.answerer_session_id))
+  OR NOT EXISTS (SELECT FROM entrances WHERE id = c.entrance_id AND controller_id = c.controller_id)`;
 
 const REVOKED_MEDIA_SQL = `
   SELECT media.* FROM media_sessions media JOIN calls c ON c.id = media.call_id
@@ -42,9 +43,9 @@ async function closeRevokedMedia(context: AppContext): Promise<void> {
   }
 }
 
-/** Ends each ring, answered call and call media session whose user or phone has lost access. */
+/** Ends each ring, answered call and call media session whose user, phone or controller has lost access. */
 export async function endRevokedCalls(context: AppContext): Promise<void> {
   await stopRevokedRings(context);
-  await endCalls(context, `(${NO_RECIPIENT_CONDITION}) OR (${REVOKED_ANSWERER_CONDITION})`);
+  await endCalls(context, REVOKED_CALL_CONDITION);
   await closeRevokedMedia(context);
 }

@@ -1,12 +1,13 @@
 import type { ReportPayload, ReportResponse } from '@foyer/contract/controllerProtocol';
-import type { PushMessage } from '@foyer/contract/push';
 import { RING_TIMEOUT_MS } from '@foyer/contract/timing';
+import { normalizeDialCode } from '@foyer/contract/units';
 import type { AppContext } from '../../context';
 import { emitToUsers } from '../../realtime/phoneEvents';
 import { assertRequestIsRecent } from '../access/unlockChecks';
 import type { ControllerConnection } from '../controllers/connections';
 import { captureEntranceCamera } from '../logs/captures';
 import { pushToUsers } from '../push/delivery';
+import { createRingMessage } from '../push/messages';
 import { getPanelState, notifyMonitors } from './callEvents';
 import { queryCalls, serializeCall, type CallDetails, type CallRow } from './callRows';
 
@@ -52,10 +53,6 @@ const INSERT_CALL_SQL = `
     false AS "isDeclinedByUser", to_json(ARRAY(SELECT user_id FROM recipients)) AS "recipientUserIds"
   FROM new_call, target`;
 
-export function createRingMessage({ id, entranceName, ringDeadline }: CallRow): PushMessage {
-  return { type: 'call:ring', callId: id, entranceName, ringDeadline: ringDeadline.toISOString() };
-}
-
 function announceCall(context: AppContext, call: NewCall): void {
   emitToUsers(context, call.recipientUserIds, 'call:ring', serializeCall(call));
   pushToUsers(context, call.recipientUserIds, createRingMessage(call));
@@ -69,7 +66,8 @@ export async function startCall(
   connection: ControllerConnection,
   report: ReportPayload<'call:start'>,
 ): Promise<ReportResponse<'call:start'>> {
-  const bind = { ...connection, ...report };
+  const dialCode = report.dialCode && normalizeDialCode(report.dialCode);
+  const bind = { ...connection, ...report, dialCode };
   const [resumedCall] = await queryCalls(context, RESUME_CALL_SQL, bind);
   if (resumedCall) return getPanelState(resumedCall);
 

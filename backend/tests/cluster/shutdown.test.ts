@@ -1,0 +1,54 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createMember, createWiredEntrance } from '../../../test/support/factories';
+import { Call } from '../../src/models/calls';
+import { getCallState, startCall } from '../support/calls';
+import { connectControllerTo, connectPhoneTo, postUnlockTo, startNode } from '../support/cluster';
+import { backend, setUpBackend } from '../support/testBackend';
+
+setUpBackend();
+
+async function startNodeWithController() {
+  const node = await startNode();
+  onTestFinished(async () => {
+    await node.stop('SIGKILL');
+  });
+  const { property, entrance, controller: credentials } = await createWiredEntrance();
+  const admin = await createMember(property, 'admin');
+  return { node, entrance, admin, controller: await connectControllerTo(node, credentials) };
+}
+
+describe('SIGTERM', { timeout: 90_000 }, () => {
+  it.each([
+    ['the same node', (node) => node],
+    ['another node', () => backend],
+  ])(
+    "on a controller's node completes an unlock that is in progress on %s",
+    async (_title, getRequestNode) => {
+      const { node, entrance, admin, controller } = await startNodeWithController();
+      controller.commandHandlers['relay:pulse'] = async () => {
+        void node.stop();
+        await node.waitForLog('Backend stopping');
+        await controller.sendHeartbeat();
+        return { status: 'pulsed' };
+      };
+
+      const response = await postUnlockTo(getRequestNode(node), admin, entrance);
+
+      expect(response.body.result).toBe('granted');
+      expect(await node.stop()).toBe(0);
+    },
+  );
+
+  it('during a ring leaves the call to end as missed at its deadline', async () => {
+    const { node, admin, controller } = await startNodeWithController();
+    const call = await startCall(controller);
+    await node.stop();
+    const phone = await connectPhoneTo(backend, admin);
+    const stateAfterShutdown = await getCallState(call);
+
+    await Call.update({ ringDeadline: new Date() }, { where: { id: call.id } });
+
+    expect(stateAfterShutdown).toEqual({ outcome: 'ringing', isEnded: false });
+    expect(await phone.waitForEvent('call:ended')).toEqual({ callId: call.id, outcome: 'missed' });
+  });
+});
