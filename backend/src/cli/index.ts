@@ -20,11 +20,9 @@ function parseOptions<Shape extends z.ZodRawShape>(
   const options = Object.fromEntries(
     Object.keys(shape).map((name) => [name, { type: 'string' as const }]),
   );
-  const result = z
-    .object(shape)
-    .safeParse(parseArgs({ args, options }).values, {
-      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-    });
+  const result = z.object(shape).safeParse(parseArgs({ args, options }).values, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
   if (result.success) return result.data;
   throw new Error(
     result.error.issues.map((issue) => `--${String(issue.path[0])}: ${issue.message}`).join('\n'),
@@ -61,13 +59,14 @@ async function runProvisionController(args: string[]): Promise<void> {
     'label-file': z.string().endsWith('.png').optional(),
   });
   const labelFile = options['label-file'];
-  // The secret cannot be printed again, so an unwritable path must fail before provisioning.
-  if (labelFile) await writeFile(labelFile, '', { flag: 'a' });
-  await runWithDatabase(async () => {
-    const controller = await provisionController(options.serial, options.model);
-    if (labelFile) await writeFile(labelFile, await renderLabelPng(controller.label));
-    return controller;
-  });
+  // The secret cannot be printed again, so a failed write must roll the provisioning back.
+  await runWithDatabase((sequelize) =>
+    sequelize.transaction(async (transaction) => {
+      const controller = await provisionController(options.serial, options.model, transaction);
+      if (labelFile) await writeFile(labelFile, await renderLabelPng(controller.label));
+      return controller;
+    }),
+  );
 }
 
 const [command, ...args] = process.argv.slice(2);

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { formatControllerLabel } from '@foyer/contract/controllerLabel';
+import type { Transaction } from 'sequelize';
 import { HttpError } from '../../core/errors';
 import { generateToken, hashToken } from '../../core/secrets';
 import { Controller } from '../../models/devices';
@@ -23,17 +24,16 @@ function generateClaimCode(): string {
 export async function provisionController(
   serial: string,
   model: string,
+  transaction?: Transaction,
 ): Promise<ProvisionedController> {
-  if (await Controller.findOne({ where: { serial } })) {
+  if (await Controller.findOne({ where: { serial }, transaction })) {
     throw new HttpError(409, 'serial_exists', `A controller with serial ${serial} already exists.`);
   }
   const secret = generateToken();
   const claimCode = generateClaimCode();
-  await Controller.create({
-    serial,
-    model,
-    secretHash: hashToken(secret),
-    claimCodeHash: hashToken(claimCode),
-  });
+  await Controller.create(
+    { serial, model, secretHash: hashToken(secret), claimCodeHash: hashToken(claimCode) },
+    { transaction },
+  );
   return { serial, secret, label: formatControllerLabel({ serial, claimCode }) };
 }

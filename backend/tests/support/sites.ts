@@ -1,0 +1,27 @@
+import { createMember, createProperty } from '../../../test/support/factories';
+import { AuditEvent } from '../../src/models/logs';
+import { EntranceGroup, EntranceGroupMember } from '../../src/models/properties';
+import { requestAs } from './testBackend';
+
+/** A property, its admin, and a supertest agent that is signed in as that admin. */
+export async function createAdministeredProperty() {
+  const property = await createProperty();
+  const admin = await createMember(property, 'admin');
+  return { property, admin, agent: requestAs(admin) };
+}
+
+export async function createEntranceGroup({ siteId }, entranceIds: string[] = []) {
+  const group = await EntranceGroup.create({ siteId, name: 'Residents' });
+  await EntranceGroupMember.bulkCreate(
+    entranceIds.map((entranceId) => ({ entranceGroupId: group.id, entranceId })),
+  );
+  return group;
+}
+
+export function listAuditEventsOfSubject(subjectId: string) {
+  return AuditEvent.findAll({ where: { subjectId }, order: ['at'], raw: true });
+}
+
+export function listNames(records: { name: string }[]) {
+  return records.map((record) => record.name);
+}
