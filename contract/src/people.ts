@@ -14,7 +14,7 @@ import type { EndpointTable } from './endpoint';
 import { roleSchema } from './roles';
 import { scheduleSchema } from './schedules';
 
-export const MAX_GRANTS_PER_PERSON = 100;
+const MAX_GRANTS_PER_PERSON = 100;
 
 /** A calendar date, which applies at each site in that site's timezone. */
 export const moveDateSchema = z.iso

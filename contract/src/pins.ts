@@ -15,7 +15,7 @@ import { pinStatusSchema } from './pinStatus';
 import { scheduleSchema } from './schedules';
 
 export const MAX_PIN_DIGITS = 8;
-export const MAX_PIN_USES = 10_000;
+const MAX_PIN_USES = 10_000;
 export const MAX_VISITOR_PIN_DAYS = 30;
 /** Counts a resident's active and scheduled visitor PINs in one organisation. */
 export const MAX_VISITOR_PINS_PER_RESIDENT = 10;
@@ -43,8 +43,8 @@ export const pinSchema = z.object({
   timezone: z.string(),
   entranceIds: z.array(idSchema),
   entranceNames: z.array(z.string()),
-  validFrom: dateTimeSchema,
-  validTo: dateTimeSchema.nullable(),
+  validFrom: z.iso.datetime(),
+  validTo: z.iso.datetime().nullable(),
   usesLeft: z.int().nullable(),
   schedule: scheduleSchema.nullable(),
   revoked: z.boolean(),

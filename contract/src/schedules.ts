@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_SCHEDULE_RANGES = 28;
+const MAX_SCHEDULE_RANGES = 28;
 
 const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Enter a time, such as 09:00' });
 
@@ -11,7 +11,6 @@ const weeklyRangeSchema = z.object({
   start: timeOfDaySchema,
   end: timeOfDaySchema,
 });
-export type WeeklyRange = z.output<typeof weeklyRangeSchema>;
 
 /** Wall-clock times in the site's timezone. */
 export const scheduleSchema = z

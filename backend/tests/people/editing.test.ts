@@ -49,6 +49,16 @@ describe('adding a person', () => {
     });
   });
 
+  it('sends no email without sendWelcomeEmail', async () => {
+    const site = await createManagedSite();
+
+    const { body: person } = await postPerson(site.admin, site, { sendWelcomeEmail: false });
+
+    const { body: laterPerson } = await postPerson(site.admin, site);
+    await backend.mailbox.waitForMail(laterPerson.email);
+    expect(backend.mailbox.listMail(person.email)).toEqual([]);
+  });
+
   it("rejects a member's email in another case, and keeps their role", async () => {
     const site = await createManagedSite();
 

@@ -1,6 +1,8 @@
+import { pinSchema } from '@foyer/contract/pins';
 import { expect, it } from 'vitest';
 import { selectRows } from '../../src/core/database';
 import { Site } from '../../src/models/properties';
+import { listRecipientUserIds, startCall } from '../support/calls';
 import {
   createManagedSite,
   enterCode,
@@ -72,6 +74,32 @@ it.each(CASES)(
     expect(await listPins(await createTenancy(testCase))).toMatchObject([
       { status: testCase.pinStatus },
     ]);
+  },
+);
+
+it.each([
+  { field: 'moveInDate', dayOffset: 1, isRung: false },
+  { field: 'moveInDate', dayOffset: 0, isRung: true },
+  { field: 'moveOutDate', dayOffset: 0, isRung: true },
+  { field: 'moveOutDate', dayOffset: -1, isRung: false },
+])('has isRung $isRung for a call with $field at day $dayOffset in site time', async (testCase) => {
+  const { controller, resident } = await createTenancy(testCase);
+
+  const userIds = await listRecipientUserIds(await startCall(controller));
+
+  expect(userIds.includes(resident.userId)).toBe(testCase.isRung);
+});
+
+it.each(['1999-01-01', '2999-12-31'])(
+  'lists a PIN that matches the contract for the moveOutDate %s',
+  async (moveOutDate) => {
+    const site = await createManagedSite();
+    await postPin(site);
+    await patchPerson(site.admin, site.resident, { moveOutDate }).expect(200);
+
+    const [pin] = await listPins(site);
+
+    expect(pinSchema.safeParse(pin).success).toBe(true);
   },
 );
 

@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
+import { createTestPasskey } from '../../../dev/server/softwareAuthenticator';
 import { createMember } from '../../../test/support/factories';
 import { Membership, User } from '../../src/models/accounts';
+import { Passkey } from '../../src/models/credentials';
 import { AccessEvent } from '../../src/models/logs';
 import { removeMemberships } from '../../src/services/people/removal';
 import { createAnsweredCall, createRingingCall, getCallState } from '../support/calls';
@@ -16,6 +18,15 @@ it('ends the sessions of a user who loses their last membership', async () => {
   await deletePerson(site.admin, site.resident);
 
   expect((await requestAs(site.resident).get('/me')).status).toBe(401);
+});
+
+it('deletes the passkeys of a user who loses their last membership', async () => {
+  const { admin, resident } = await createManagedSite();
+  await createTestPasskey({ id: resident.userId, email: resident.email });
+
+  await deletePerson(admin, resident);
+
+  expect(await Passkey.count({ where: { userId: resident.userId } })).toBe(0);
 });
 
 it('disconnects the phone of a user who loses their last membership', async () => {

@@ -84,7 +84,7 @@ function OrganisationEditor({ organisation }: { organisation: Organisation }): R
       />
       <SelectField
         label="Keep images for"
-        hint="Older call snapshots and camera captures are deleted. The logs stay."
+        hint="Applies to call snapshots and camera captures. Logs are always kept."
         options={listRetentionOptions(organisation.imageRetentionDays)}
         {...useField(form, 'imageRetentionDays')}
       />

@@ -1,10 +1,5 @@
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
 import { ValidationError } from '../../core/errors';
-
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
+import { formatSiteTime, formatTimezone } from '../../core/siteTime';
 
 export interface SiteWindow {
   validFrom: Date | null;
@@ -21,15 +16,11 @@ export function assertEndsInFuture(validTo: Date | null): void {
     throw new ValidationError({ field: 'validTo', message: 'Choose an end in the future' });
 }
 
-function formatSiteTime(instant: Date, timezone: string): string {
-  return dayjs(instant).tz(timezone).format('ddd D MMM YYYY, HH:mm');
-}
-
 /** Such as "from Mon 4 Jan 2027, 09:00 until Tue 5 Jan 2027, 17:00 (Europe/London time)". */
 export function formatWindow({ validFrom, validTo, timezone }: SiteWindow): string | null {
   const bounds = [
     validFrom && `from ${formatSiteTime(validFrom, timezone)}`,
     validTo && `until ${formatSiteTime(validTo, timezone)}`,
   ].filter(Boolean);
-  return bounds.length > 0 ? `${bounds.join(' ')} (${timezone.replaceAll('_', ' ')} time)` : null;
+  return bounds.length > 0 ? `${bounds.join(' ')} (${formatTimezone(timezone)})` : null;
 }

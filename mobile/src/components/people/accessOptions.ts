@@ -48,7 +48,7 @@ export function listGrantTargets(tree: SiteTree): GrantTarget[] {
       .map((group): GrantTarget => ({
         value: group.id,
         label: group.name,
-        caption: `Entrance group · ${site.name}`,
+        caption: `Group · ${site.name}`,
         icon: 'select-group',
         field: 'entranceGroupId',
         timezone: site.timezone,
