@@ -163,6 +163,19 @@ describe('re-INVITE', () => {
     expect(answer).toMatch(/o=- \d+ 2 .*a=recvonly.*m=video/s);
   });
 
+  it('sends no audio between a hold and its resumption', async () => {
+    const { panel, call, media, createDialogRequest } = await startConnectedCall();
+    const holdOffer = media.offer.replace('sendrecv', 'sendonly');
+    await panel.fetchResponse(createDialogRequest('INVITE', { body: holdOffer }));
+    panel.sendRequest(createDialogRequest('ACK'));
+
+    call.sendAudio(createPacket('01'));
+    await panel.fetchResponse(createDialogRequest('INVITE', { body: media.offer }));
+    call.sendAudio(createPacket('02'));
+
+    expect((await receivePacket(media.audio)).payload.toString('hex')).toBe('02');
+  });
+
   it('answers a refresh without an offer with the unchanged description', async () => {
     const { panel, answer, createDialogRequest } = await startConnectedCall();
 

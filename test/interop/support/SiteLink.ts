@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** A TCP proxy that represents a site's internet connection. */
+export class SiteLink {
+  rejectedConnectionCount = 0;
+  private isOnline = true;
+  private readonly sockets = new Set<Socket>();
+  private readonly server = createServer((socket) => this.handleConnection(socket));
+
+  constructor(private readonly backendPort: number) {}
+
+  /** Returns the proxy's URL. */
+  async start() {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
+  }
+
+  setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    if (!isOnline) for (const socket of this.sockets) socket.destroy();
+  }
+
+  stop() {
+    this.setOnline(false);
+    this.server.close();
+  }
+
+  private handleConnection(socket: Socket) {
+    if (!this.isOnline) {
+      this.rejectedConnectionCount++;
+      socket.destroy();
+      return;
+    }
+    this.sockets.add(socket);
+    pipeline(socket, connect(this.backendPort, '127.0.0.1'), socket, () =>
+      this.sockets.delete(socket),
+    );
+  }
+}
