@@ -26,6 +26,23 @@ test.afterEach(() => {
   hardware.hangUp(QUAYSIDE_RELAY);
 });
 
+test('History and detail', async ({ openPhoneAs }) => {
+  const phone = await openPhoneAs('operator');
+  hardware.pressCallButton(LOBBY_RELAY, RESIDENT_DIAL_CODE);
+  await expect(getText(phone, /^Ringing now/)).toBeVisible();
+  await captureScreen(phone, 'home-live-call');
+  await openTab(phone, 'Calls');
+  await expect(phone.getByRole('radio', { name: 'Missed' })).toBeVisible();
+  await captureScreen(phone, 'call-history');
+
+  await phone
+    .getByRole('button', { name: /Unlocked/ })
+    .first()
+    .click();
+  await expect(phone.getByLabel('Snapshot of the visitor')).toBeVisible();
+  await captureScreen(phone, 'call-detail');
+});
+
 test('Ringing, answered and unlocked', async ({ openPhoneAs }) => {
   const phone = await openPhoneAs('resident');
   hardware.pressCallButton(LOBBY_RELAY, RESIDENT_DIAL_CODE);
@@ -35,6 +52,7 @@ test('Ringing, answered and unlocked', async ({ openPhoneAs }) => {
   await pressButton(phone, 'Answer');
   await expect(getText(phone, 'Hang up')).toBeVisible();
   await captureScreen(phone, 'call-answered');
+  await pressButton(phone, 'Zoom in');
 
   await pauseTimers(phone);
   await pressButton(phone, 'Unlock');
@@ -75,19 +93,17 @@ test('Answered elsewhere', async ({ openPhoneAs }) => {
   await captureScreen(phone, 'call-answered-elsewhere');
 });
 
-test('History and detail', async ({ openPhoneAs }) => {
-  const phone = await openPhoneAs('operator');
+test('Reconnecting, then missed', async ({ openPhoneAs }) => {
+  const phone = await openPhoneAs('resident');
   hardware.pressCallButton(LOBBY_RELAY, RESIDENT_DIAL_CODE);
-  await expect(getText(phone, /^Ringing now/)).toBeVisible();
-  await captureScreen(phone, 'home-live-call');
-  await openTab(phone, 'Calls');
-  await expect(phone.getByRole('radio', { name: 'Missed' })).toBeVisible();
-  await captureScreen(phone, 'call-history');
+  await expect(getText(phone, 'Live')).toBeVisible();
+  await phone.route('**/media/**', (route) => route.abort());
+  await phone.evaluate(() => window.previewServices.connectivity.setNetworkType('cellular'));
+  await expect(getText(phone, 'Reconnecting…')).toBeVisible();
+  await captureScreen(phone, 'call-reconnecting');
 
-  await phone
-    .getByRole('button', { name: /Unlocked/ })
-    .first()
-    .click();
-  await expect(phone.getByLabel('Snapshot of the visitor')).toBeVisible();
-  await captureScreen(phone, 'call-detail');
+  await pauseTimers(phone);
+  hardware.hangUp(LOBBY_RELAY);
+  await expect(getText(phone, 'Missed call')).toBeVisible();
+  await captureScreen(phone, 'call-missed');
 });

@@ -19,6 +19,7 @@ class BrowserPeer implements Peer {
   private readonly speaker = Object.assign(new Audio(), { autoplay: true });
   private readonly videoStream = new MediaStream();
   private microphoneTrack: MediaStreamTrack | undefined;
+  private isMuted = false;
 
   constructor({ iceServers, hasAudio, onIceCandidate, onStateChange, onVideoStream }: PeerOptions) {
     const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
@@ -63,6 +64,7 @@ class BrowserPeer implements Peer {
       [this.microphoneTrack] = (
         await navigator.mediaDevices.getUserMedia({ audio: true })
       ).getTracks();
+      this.setMicrophoneMuted(this.isMuted);
       await this.audioSender?.replaceTrack(this.microphoneTrack ?? null);
       return true;
     } catch (error) {
@@ -73,6 +75,7 @@ class BrowserPeer implements Peer {
   }
 
   setMicrophoneMuted(isMuted: boolean): void {
+    this.isMuted = isMuted;
     if (this.microphoneTrack) this.microphoneTrack.enabled = !isMuted;
   }
 

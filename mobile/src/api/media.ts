@@ -4,7 +4,7 @@ import {
   type IceServer,
   type MediaSession,
 } from '@foyer/contract/media';
-import { callApi } from './client';
+import { callApi, getAuthHeaders } from './client';
 
 export type MediaSource = { callId: string } | { cameraId: string };
 
@@ -28,6 +28,8 @@ export function addIceCandidates(
   });
 }
 
-export function closeMediaSession(mediaSessionId: string): Promise<void> {
-  return callApi(mediaEndpoints.closeMediaSession, { params: { mediaSessionId } });
+export async function closeMediaSession(mediaSessionId: string): Promise<void> {
+  // Sign-out closes connections after it has discarded the token that this request requires.
+  if (!getAuthHeaders().Authorization) return;
+  await callApi(mediaEndpoints.closeMediaSession, { params: { mediaSessionId } });
 }

@@ -72,15 +72,19 @@ export function IncomingCallScreen({ canMinimize }: { canMinimize: boolean }): R
         {trackedCall ? (
           <>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {waitingCalls.map((waitingCall) => (
+                <WaitingCallCard key={waitingCall.call.id} trackedCall={waitingCall} />
+              ))}
               <CallHeader trackedCall={trackedCall} canMinimize={canMinimize} />
               <CallPicture key={trackedCall.call.id} trackedCall={trackedCall} />
-              <View style={styles.notices}>
-                <CallErrorBanner error={trackedCall.error} />
-                <MicrophoneBanner />
-                {waitingCalls.map((waitingCall) => (
-                  <WaitingCallCard key={waitingCall.call.id} trackedCall={waitingCall} />
-                ))}
-              </View>
+            </ScrollView>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.noticeArea}
+              contentContainerStyle={styles.notices}
+            >
+              <CallErrorBanner error={trackedCall.error} />
+              <MicrophoneBanner />
             </ScrollView>
             <CallControls trackedCall={trackedCall} />
           </>
@@ -95,11 +99,13 @@ export function IncomingCallScreen({ canMinimize }: { canMinimize: boolean }): R
 const styles = StyleSheet.create({
   screen: {
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     backgroundColor: darkTheme.colors.background,
   },
   // At this opacity, text retains a contrast of 4.5:1 even over a white snapshot.
-  backdrop: { opacity: 0.3 },
+  backdrop: { opacity: 0.14 },
   content: { flexGrow: 1, gap: spacing.sm },
+  // On a small screen, a refusal takes precedence over the picture but not over the controls.
+  noticeArea: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   notices: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -14,7 +14,7 @@ import {
   serveCall,
   startConversation,
 } from '../support/testCalls';
-import { api } from '../support/testServers';
+import { api, socketServer } from '../support/testServers';
 
 const HOUR_MS = 3_600_000;
 

@@ -21,8 +21,8 @@ beforeEach(() => {
   serveCallMedia();
   socketServer.setResponse('call:unlock', { result: 'granted', accessEventId: randomUUID() });
   jest.spyOn(services.imageCache, 'loadImage').mockImplementation(async ({ url }) => url);
-  // These tests cause failures that the app logs.
-  jest.spyOn(console, 'warn').mockImplementation();
+  // These tests cause failures that the app logs, some after Jest would have restored a spy.
+  console.warn = jest.fn();
 });
 
 afterEach(() => jest.useRealTimers());

@@ -100,9 +100,9 @@ export function CallControls({ trackedCall }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { minHeight: MIN_HEIGHT, gap: spacing.lg, paddingHorizontal: spacing.xl },
+  controls: { minHeight: MIN_HEIGHT, gap: spacing.lg, paddingHorizontal: spacing.lg },
   unlockButton: { minHeight: 56, borderRadius: radii.full },
-  buttons: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: '5%' },
+  buttons: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: '7%' },
   endNotice: {
     minHeight: MIN_HEIGHT,
     alignItems: 'center',

@@ -7,15 +7,15 @@ import {
 } from '../../store/calls/callStore';
 import { spacing } from '../../theme/tokens';
 import { getServerTime } from '../../utils/serverClock';
+import { formatDateTime } from '../../utils/time';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { formatCallDuration, formatCallLocation } from './callLabels';
 
-const PHASE_LABELS: Record<CallPhase, string> = {
+const PHASE_LABELS: Record<Exclude<CallPhase, 'ended'>, string> = {
   ringing: 'Incoming call',
   answering: 'Answering…',
   active: 'In call',
-  ended: 'Call',
 };
 
 function ElapsedTime({ startTime }: { startTime: string }): ReactNode {
@@ -37,14 +37,14 @@ export function CallHeader({ trackedCall: { call, phase }, canMinimize }: Props)
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="label" style={styles.phase}>
-          {PHASE_LABELS[phase]}
+        <AppText variant="label" color="primary" style={styles.phase}>
+          {phase === 'ended' ? formatDateTime(call.startedAt, call.timezone) : PHASE_LABELS[phase]}
           {isActive && call.answeredAt !== null && <ElapsedTime startTime={call.answeredAt} />}
         </AppText>
         <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {call.entranceName}
         </AppText>
-        <AppText variant="small" numberOfLines={2}>
+        <AppText variant="small" color="neutral" numberOfLines={2}>
           {formatCallLocation(call)}
         </AppText>
       </View>
@@ -60,7 +60,7 @@ export function CallHeader({ trackedCall: { call, phase }, canMinimize }: Props)
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xl },
+  header: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
   titles: { flex: 1 },
   phase: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getServices } from '../../services';
 import { useCallMediaStore, type CallMediaState } from '../../store/calls/CallMedia';
@@ -12,6 +12,8 @@ import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { DOOR_OPEN } from './callLabels';
+
+const FRAME_ASPECT_RATIO = 4 / 3;
 
 function getMediaBadge({ connectionState, hasVideo, isVideoDue }: CallMediaState): BadgeProps {
   if (connectionState === 'reconnecting') return { label: 'Reconnecting…', tone: 'warning' };
@@ -41,51 +43,55 @@ export function CallPicture({ trackedCall }: { trackedCall: TrackedCall }): Reac
   const [isZoomed, setIsZoomed] = useState(false);
   const { VideoView } = getServices().views;
   const objectFit = isZoomed ? 'cover' : 'contain';
+  const unzoomedHeight = useWindowDimensions().width / FRAME_ASPECT_RATIO;
 
   return (
-    <View style={styles.picture}>
-      {media.streamUrl !== null && (
-        <VideoView
-          streamUrl={media.streamUrl}
-          objectFit={objectFit}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {!media.hasVideo && (
-        <AuthorizedImage
-          url={call.snapshotUrl}
-          label="Snapshot of the visitor"
-          placeholderIcon="video-off-outline"
-          resizeMode={objectFit}
-          style={[StyleSheet.absoluteFill, styles.snapshot]}
-        />
-      )}
-      {phase !== 'ended' && (
-        <>
-          <View style={styles.toolbar}>
-            <Badge {...getMediaBadge(media)} />
-            <IconButton
-              icon={isZoomed ? 'arrow-collapse' : 'arrow-expand'}
-              label={isZoomed ? 'Show whole picture' : 'Zoom in'}
-              onPress={() => setIsZoomed(!isZoomed)}
+    <View style={styles.container}>
+      <View style={[StyleSheet.absoluteFill, styles.centered]}>
+        <View style={[styles.frame, { height: isZoomed ? '100%' : unzoomedHeight }]}>
+          {media.streamUrl !== null && (
+            <VideoView
+              streamUrl={media.streamUrl}
+              objectFit={objectFit}
+              style={StyleSheet.absoluteFill}
             />
-          </View>
-          {unlockStatus === 'open' && <DoorOpenNotice />}
-        </>
-      )}
+          )}
+          {!media.hasVideo && (
+            <AuthorizedImage
+              url={call.snapshotUrl}
+              label="Snapshot of the visitor"
+              placeholderIcon="video-off-outline"
+              resizeMode={objectFit}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {phase !== 'ended' && (
+            <View style={styles.toolbar}>
+              <Badge {...getMediaBadge(media)} />
+              <IconButton
+                icon={isZoomed ? 'arrow-collapse' : 'arrow-expand'}
+                label={isZoomed ? 'Show whole picture' : 'Zoom in'}
+                onPress={() => setIsZoomed(!isZoomed)}
+              />
+            </View>
+          )}
+        </View>
+      </View>
+      {phase !== 'ended' && unlockStatus === 'open' && <DoorOpenNotice />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  picture: { flexGrow: 1, minHeight: 132, justifyContent: 'space-between' },
-  snapshot: { backgroundColor: 'transparent' },
+  container: { flexGrow: 1, minHeight: 88, justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  frame: { maxHeight: '100%' },
   toolbar: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
   },
   doorOpenNotice: {
     flexDirection: 'row',

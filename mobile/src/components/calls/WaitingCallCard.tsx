@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { endCall } from '../../store/calls/callActions';
 import type { TrackedCall } from '../../store/calls/callStore';
+import { createStylesHook } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,8 +16,9 @@ import { CallUnlockButton } from './CallUnlockButton';
 /** A call that rings while another fills the screen. */
 export function WaitingCallCard({ trackedCall }: { trackedCall: TrackedCall }): ReactNode {
   const { call, phase, error } = trackedCall;
+  const styles = useStyles();
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListItem
         leading={<CallThumbnail call={call} />}
         title={call.entranceName}
@@ -55,8 +57,9 @@ export function WaitingCallCard({ trackedCall }: { trackedCall: TrackedCall }): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { marginHorizontal: spacing.lg, borderWidth: 1, borderColor: colors.inputBorder },
   footer: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
-});
+}));

@@ -97,6 +97,7 @@ export class CallMedia {
 
   private attachPeer(peer: Peer): void {
     this.peer = peer;
+    peer.setMicrophoneMuted(this.isMuted);
     this.stopObservingFrames = observeVideoFrames(peer, (hasVideo) =>
       useCallMediaStore.setState({ hasVideo }),
     );
@@ -108,7 +109,6 @@ export class CallMedia {
     if (!peer || !this.isActive) return;
     const isStarted = await peer.startMicrophone();
     if (peer !== this.peer) return;
-    peer.setMicrophoneMuted(this.isMuted);
     useCallMediaStore.setState({ isMicrophoneUnavailable: !isStarted });
   }
 

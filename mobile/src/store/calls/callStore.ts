@@ -20,7 +20,7 @@ export interface TrackedCall {
 }
 
 export interface CallState {
-  /** The first call fills the screen. Any others wait above its controls. */
+  /** The first call fills the screen. Any others are listed above it. */
   calls: TrackedCall[];
   testRingId: string | null;
   isMinimized: boolean;
