@@ -24,6 +24,10 @@ export interface Route {
   createHandler(context: AppContext): RequestHandler;
 }
 
+export function getSuccessStatus({ status, response, contentType }: Endpoint): number {
+  return status ?? (response || contentType ? 200 : 204);
+}
+
 /** Binds a handler to an endpoint. The handler receives validated input and returns the body. */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
@@ -44,8 +48,9 @@ export function defineRoute<E extends Endpoint>(
       const responseBody = await handleRequest(input as HandlerInput<E>);
       if (endpoint.contentType) return;
       response.setHeader(SERVER_TIME_HEADER, Date.now());
-      if (endpoint.response) response.status(endpoint.status ?? 200).json(responseBody);
-      else response.status(endpoint.status ?? 204).end();
+      response.status(getSuccessStatus(endpoint));
+      if (endpoint.response) response.json(responseBody);
+      else response.end();
     },
   };
 }

@@ -1,0 +1,50 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { CommandJournal } from '../../../connector/src/relays/CommandJournal';
+
+/** A connector in a child process, so that a signal can suspend it. */
+export class ConnectorProcess {
+  readonly child: ChildProcess;
+  readonly started: Promise<unknown>;
+  private readonly exited: Promise<unknown>;
+  private readonly stateDirectory = mkdtempSync(join(tmpdir(), 'foyer-fault-'));
+
+  constructor(backendUrl: string, { serial, secret }: { serial: string; secret: string }) {
+    const options = JSON.stringify({
+      backendUrl,
+      serial,
+      secret,
+      stateDirectory: this.stateDirectory,
+    });
+    this.child = fork(new URL('connectorMain.ts', import.meta.url), [options], {
+      execArgv: ['--import', 'tsx'],
+    });
+    this.started = once(this.child, 'message');
+    this.exited = once(this.child, 'exit');
+  }
+
+  /** The number of pulses that reached the relay driver. */
+  async getPulseCount() {
+    this.child.send('reportPulseCount');
+    const [pulseCount] = await once(this.child, 'message');
+    return pulseCount;
+  }
+
+  /** Complete while the connector has executed at most 1,000 commands, the size of its journal. */
+  async listPulsedCommandIds() {
+    const journal = new CommandJournal(this.stateDirectory);
+    await journal.loadEntries();
+    return journal
+      .listRecentCommandIds(Infinity)
+      .filter((commandId) => journal.getStatus(commandId) === 'pulsed');
+  }
+
+  async stop() {
+    this.child.kill('SIGKILL');
+    await this.exited;
+    rmSync(this.stateDirectory, { recursive: true });
+  }
+}
