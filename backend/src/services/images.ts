@@ -1,14 +1,29 @@
 import type { ImageSize } from '@foyer/contract/common';
 import sharp, { type ResizeOptions } from 'sharp';
-import { NotFoundError } from '../core/errors';
+import { NotFoundError, ValidationError } from '../core/errors';
 import { Image } from '../models/logs';
 
 const THUMBNAIL_SIZE_PX = 192;
 const MAX_INPUT_PIXELS = 20_000_000;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** Rejects if `content` is not a decodable image. */
-export function resizeImage(content: Buffer, options: ResizeOptions): Promise<Buffer> {
-  return sharp(content, { limitInputPixels: MAX_INPUT_PIXELS }).resize(options).jpeg().toBuffer();
+class InvalidJpegError extends ValidationError {
+  constructor(reason: string) {
+    super({ field: 'jpegBase64', message: `jpegBase64 must be a JPEG image: ${reason}` });
+  }
+}
+
+/** Throws a `ValidationError` unless `content` is a decodable JPEG. */
+export async function resizeImage(content: Buffer, options: ResizeOptions): Promise<Buffer> {
+  // sharp would also decode formats such as SVG, which must not be served as image/jpeg.
+  if (!content.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw new InvalidJpegError('the signature is missing');
+  }
+
+  const image = sharp(content, { limitInputPixels: MAX_INPUT_PIXELS }).resize(options).jpeg();
+  return image.toBuffer().catch((error: Error) => {
+    throw new InvalidJpegError(error.message);
+  });
 }
 
 export async function storeImage(orgId: string, content: Buffer): Promise<Image> {

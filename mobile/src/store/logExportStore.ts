@@ -11,6 +11,9 @@ import { useConnectivityStore } from './connectivityStore';
 import { requestConfirmation } from './feedbackStore';
 import type { Log } from './logStore';
 
+/** iOS cannot present the share sheet while the confirmation's modal is still being dismissed. */
+const MODAL_DISMISSAL_MS = 500;
+
 export interface ExportProgress {
   fileNumber: number;
   fileCount: number;
@@ -56,6 +59,7 @@ async function writeCachedRows<Row extends LogRow>({
     confirmLabel: 'Export saved rows',
   });
   if (!isConfirmed) return [];
+  await new Promise<void>((resolve) => setTimeout(resolve, MODAL_DISMISSAL_MS));
   const fileName = createFileName(log.name, Date.now(), '-offline');
   return [
     await getServices().files.writeTextFile(fileName, formatLogCsv(log.csvColumns, cachedRows)),

@@ -3,10 +3,10 @@ import pg from 'pg';
 import { Utils } from 'sequelize';
 import { buildRowsSql, type LogSelection } from './logSql';
 
-const UTC_OFFSET_SQL = `local_time - (timestamp 'epoch' + (at - timestamptz 'epoch'))`;
-const TIME_SQL = `date_trunc('second', local_time)::text || CASE
-  WHEN ${UTC_OFFSET_SQL} < interval '0' THEN to_char(-(${UTC_OFFSET_SQL}), '-HH24:MI')
-  ELSE to_char(${UTC_OFFSET_SQL}, '+HH24:MI') END`;
+// Such as 2026-07-01 12:00:05+01:00. A cast to text is quicker than to_char with a long pattern.
+const TIME_SQL = `date_bin('1 second', local_time, 'epoch')::text || CASE
+  WHEN utc_offset < interval '0' THEN to_char(-utc_offset, '-HH24:MI')
+  ELSE to_char(utc_offset, '+HH24:MI') END`;
 
 const FORMULA_CODE_POINTS = FORMULA_PREFIXES.map((prefix) => prefix.codePointAt(0)).join(', ');
 
@@ -50,11 +50,18 @@ export function buildCopySql<Row>(
   );
   const rowsSql = buildRowsSql(
     selection,
-    `id, at, at AT TIME ZONE timezone AS local_time, ${columnNames.join(', ')}`,
+    `id, at, at AT TIME ZONE timezone AS local_time, ${[...new Set(columnNames)].join(', ')}`,
     { cursor, limit: MAX_EXPORT_ROWS },
   );
   const cells = columns.map(
     (column) => `${buildCellSql(column)} AS ${pg.escapeIdentifier(column.header)}`,
   );
-  return `COPY (SELECT ${cells.join(', ')} FROM (${rowsSql}) file_rows) TO STDOUT (FORMAT csv, HEADER)`;
+
+  // OFFSET 0 makes PostgreSQL compute utc_offset once for each row, not once for each use.
+  return `COPY (
+    SELECT ${cells.join(', ')}
+    FROM (
+      SELECT *, local_time - (at AT TIME ZONE interval '0') AS utc_offset FROM (${rowsSql}) log_rows OFFSET 0
+    ) file_rows
+  ) TO STDOUT (FORMAT csv, HEADER)`;
 }
