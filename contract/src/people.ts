@@ -53,6 +53,7 @@ export type PersonSummary = z.output<typeof personSummarySchema>;
 export const personSchema = personSummarySchema.extend({
   orgId: idSchema,
   scopeSiteIds: z.array(idSchema),
+  /** In the order of `unitNames`. */
   unitIds: z.array(idSchema),
   /** Excludes the grants of guest invites. */
   grants: z.array(grantSchema),

@@ -63,8 +63,9 @@ export async function updateOrganisation(
     const oldValues = getAuditValues(organisation);
     const { name, visitorPinsEnabled } = organisation;
     await organisation.update(changes, { transaction });
-    if (visitorPinsEnabled && !organisation.visitorPinsEnabled)
+    if (visitorPinsEnabled && !organisation.visitorPinsEnabled) {
       await revokeVisitorPins(context, actor, null, transaction);
+    }
     await recordAuditEvent(
       actor,
       {

@@ -19,8 +19,9 @@ let admin;
 beforeAll(async () => {
   property = await createProperty();
   admin = await createMember(property, 'admin');
-  for (const [name, email] of Object.entries(EMAILS_BY_NAME))
+  for (const [name, email] of Object.entries(EMAILS_BY_NAME)) {
     await postPerson(admin, property, { name, email, sendWelcomeEmail: false });
+  }
   await createMember(await createProperty(), 'resident', { name: 'Émile Elsewhere' });
 });
 

@@ -37,12 +37,14 @@ function listIrreversibleEffects(
 ): string[] {
   const effects = [];
   const days = values.imageRetentionDays;
-  if (days !== null && days < (stored.imageRetentionDays ?? Infinity))
+  if (days !== null && days < (stored.imageRetentionDays ?? Infinity)) {
     effects.push(
       `Call snapshots and camera captures older than ${formatCount(days, 'day')} will be deleted.`,
     );
-  if (stored.visitorPinsEnabled && !values.visitorPinsEnabled)
+  }
+  if (stored.visitorPinsEnabled && !values.visitorPinsEnabled) {
     effects.push('Every visitor PIN will be revoked.');
+  }
   return effects;
 }
 

@@ -94,7 +94,7 @@ function PersonEditor({ title, person, tree }: Props): ReactNode {
         {...email}
       />
       {canManageRoles && <RoleFields form={form} sites={tree.sites} />}
-      <UnitsField form={form} tree={tree} />
+      <UnitsField form={form} person={person} tree={tree} />
       {role !== 'admin' && <GrantsField form={form} tree={tree} />}
       {role === 'resident' && isFullyInScope && <MoveDateFields form={form} />}
       {!isFullyInScope && (
@@ -120,8 +120,9 @@ export function PersonFormScreen({ route }: ScreenProps<'PersonForm'>): ReactNod
   const personQuery = useQuery(personStore, route.params?.personId ?? null);
   const treeQuery = useQuery(siteTreeStore, useMembership().orgId);
   const title = route.params ? 'Edit person' : 'Add person';
-  if (treeQuery.data && personQuery.data !== undefined)
+  if (treeQuery.data && personQuery.data !== undefined) {
     return <PersonEditor title={title} person={personQuery.data} tree={treeQuery.data} />;
+  }
   return (
     <Screen title={title}>
       <QueryStatus query={treeQuery.data ? personQuery : treeQuery} />

@@ -77,8 +77,9 @@ export function PinFormScreen(): ReactNode {
   const query = useQuery(siteTreeStore, useMembership().orgId);
   const [createdPin, setCreatedPin] = useState<CreatedPin>();
   if (createdPin) return <CreatedPinView pin={createdPin} />;
-  if (query.data)
+  if (query.data) {
     return <PinEditor entrances={listEntranceChoices(query.data)} onCreated={setCreatedPin} />;
+  }
   return (
     <Screen title={TITLE}>
       <QueryStatus query={query} />

@@ -12,6 +12,7 @@ export async function acceptPendingInvites(context: AppContext, userId: string):
      RETURNING org_id AS "orgId"`,
     { userId },
   );
-  for (const orgId of new Set(acceptedInvites.map((invite) => invite.orgId)))
+  for (const orgId of new Set(acceptedInvites.map((invite) => invite.orgId))) {
     emitToUsers(context, [userId, ...(await listAdminUserIds(orgId))], 'access:changed', {});
+  }
 }

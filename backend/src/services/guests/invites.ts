@@ -123,8 +123,9 @@ async function changeInvite(
     await lockOrganisation(orgId, transaction);
     const oldInvite = await loadInvite(context, auth, inviteId, transaction);
     if (oldInvite.revokedAt && action === 'revoked') return oldInvite;
-    if (oldInvite.revokedAt)
+    if (oldInvite.revokedAt) {
       throw new HttpError(409, 'invite_revoked', 'This invite was revoked. Send a new one.');
+    }
     await applyChange(oldInvite, transaction, actor);
 
     const invite = await loadInvite(context, auth, inviteId, transaction);
@@ -145,8 +146,9 @@ export function updateGuestInvite(
     const entranceIds = changes.entranceIds ?? invite.entrances.map((entrance) => entrance.id);
     const validFrom = new Date(changes.validFrom ?? invite.validFrom);
     const validTo = new Date(changes.validTo ?? invite.validTo);
-    if (validTo <= validFrom)
+    if (validTo <= validFrom) {
       throw new ValidationError({ field: 'validTo', message: WINDOW_ORDER_ISSUE.error });
+    }
     await assertRecordsInScope(context, actor, 'Entrance', entranceIds, transaction);
     await GuestInvite.update({ validFrom, validTo }, { where: { id: inviteId }, transaction });
     await replaceInviteGrants({ ...invite, validFrom, validTo }, entranceIds, transaction);
@@ -164,8 +166,9 @@ export function resendGuestInvite(
   inviteId: string,
 ): Promise<InviteBody> {
   return changeInvite(context, auth, inviteId, 'resent', async (invite, transaction) => {
-    if (invite.validTo <= new Date())
+    if (invite.validTo <= new Date()) {
       throw new HttpError(409, 'invite_ended', 'This invite has ended. Choose a later end first.');
+    }
     await enqueueInviteMail(context, invite, transaction);
   });
 }

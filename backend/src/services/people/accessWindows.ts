@@ -12,8 +12,9 @@ export function parseOptionalDate(instant: string | null): Date | null {
 }
 
 export function assertEndsInFuture(validTo: Date | null): void {
-  if (validTo && validTo <= new Date())
+  if (validTo && validTo <= new Date()) {
     throw new ValidationError({ field: 'validTo', message: 'Choose an end in the future' });
+  }
 }
 
 /** Such as "from Mon 4 Jan 2027, 09:00 until Tue 5 Jan 2027, 17:00 (Europe/London time)". */

@@ -44,8 +44,9 @@ function mergeFields(
 
 function validateFields(actor: AuthMembership, fields: MembershipFields): void {
   const { role, scopeSiteIds, moveInDate, moveOutDate } = fields;
-  if (role !== 'resident' && !hasPermission(actor.role, 'roles:manage'))
+  if (role !== 'resident' && !hasPermission(actor.role, 'roles:manage')) {
     throw new ForbiddenError('Only an admin can give someone a role other than resident.');
+  }
   if (scopeSiteIds.length > 0 && !isScopedRole(role)) {
     const message = 'Only operators and engineers are assigned to sites';
     throw new ValidationError({ field: 'scopeSiteIds', message });
@@ -71,8 +72,9 @@ function validateUpdate(
   }
   const areDatesChanged =
     fields.moveInDate !== person.moveInDate || fields.moveOutDate !== person.moveOutDate;
-  if (areDatesChanged && !person.isFullyInScope)
+  if (areDatesChanged && !person.isFullyInScope) {
     throw new ForbiddenError('Only an admin can change this person’s move dates.');
+  }
 }
 
 export async function createPerson(
@@ -81,8 +83,9 @@ export async function createPerson(
   body: NewPerson,
 ): Promise<Person> {
   const actor = requireMembership(auth, body.orgId, 'people:manage');
-  if (isScopedRole(actor.role) && actor.scopeSiteIds.length === 0)
+  if (isScopedRole(actor.role) && actor.scopeSiteIds.length === 0) {
     throw new ForbiddenError('Ask an admin to assign you to a site first.');
+  }
   const fields = mergeFields({ name: body.name, role: body.role }, body);
   validateFields(actor, fields);
 
@@ -100,8 +103,9 @@ export async function createPerson(
     }
     const { id } = await Membership.create({ ...fields, userId, orgId }, { transaction });
     await replaceAccessInScope(context, actor, { id, units: [], grants: [] }, body, transaction);
-    if (body.sendWelcomeEmail)
+    if (body.sendWelcomeEmail) {
       await enqueueJob(context, welcomeMailJob, { membershipId: id }, transaction);
+    }
 
     const person = await loadPerson(context, actor, id, transaction);
     await recordPersonEvent(actor, { action: 'created', person }, transaction);

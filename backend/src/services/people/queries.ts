@@ -18,7 +18,7 @@ const UNIT_NAMES_SQL = `
   ARRAY(
     SELECT units.name FROM unit_occupants JOIN units ON units.id = unit_id
     WHERE membership_id = m.id AND ($scopeSiteIds::uuid[] IS NULL OR site_id = ANY ($scopeSiteIds))
-    ORDER BY units.name
+    ORDER BY units.name, units.id
   )`;
 
 const SUMMARY_COLUMNS = `
@@ -30,7 +30,8 @@ const MEMBER_SITES_SQL = 'FROM membership_sites WHERE membership_id = m.id';
 // An operator sees residents with access at a site in scope, and residents with no access anywhere.
 const OPERATOR_CONDITION = `
   m.role = 'resident' AND (
-    SELECT coalesce(bool_or(site_id = ANY ($scopeSiteIds::uuid[])), cardinality($scopeSiteIds) > 0) ${MEMBER_SITES_SQL}
+    m.id IN (SELECT membership_id FROM membership_sites WHERE site_id = ANY ($scopeSiteIds::uuid[]))
+    OR (cardinality($scopeSiteIds) > 0 AND NOT EXISTS (SELECT ${MEMBER_SITES_SQL}))
   )`;
 
 function getVisibilityCondition(actor: AuthMembership): string {

@@ -20,10 +20,11 @@ async function deleteMembership(
 ): Promise<void> {
   const organisation = await lockOrganisation(membership.orgId, transaction);
   const person = await loadPerson(context, actor, membership.id, transaction);
-  if (!person.isFullyInScope)
+  if (!person.isFullyInScope) {
     throw new ForbiddenError(
       'Only an admin can remove this person. You can remove their access to your sites.',
     );
+  }
   await assertNotLastAdmin(organisation, person, transaction);
   await recordPersonEvent(actor, { action: 'deleted', person }, transaction);
   await membership.destroy({ transaction });

@@ -30,8 +30,9 @@ export class CodeInUseError extends HttpError {
 async function getCommonSiteId(entranceIds: string[], transaction: Transaction): Promise<string> {
   const entrances = await Entrance.findAll({ where: { id: entranceIds }, transaction });
   const [siteId, otherSiteId] = new Set(entrances.map((entrance) => entrance.siteId));
-  if (!siteId || otherSiteId)
+  if (!siteId || otherSiteId) {
     throw new ValidationError({ field: 'entranceIds', message: 'Choose entrances at one site' });
+  }
   return siteId;
 }
 

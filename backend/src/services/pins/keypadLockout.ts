@@ -41,8 +41,9 @@ async function enqueueAdminAlerts(
 ): Promise<void> {
   const site = await Site.findByPk(entrance.siteId, { transaction, rejectOnEmpty: true });
   const alert = { entranceName: entrance.name, siteName: site.name, failureCount };
-  for (const userId of await listAdminUserIds(site.orgId, transaction))
+  for (const userId of await listAdminUserIds(site.orgId, transaction)) {
     await enqueueJob(context, keypadAlertJob, { ...alert, userId }, transaction);
+  }
 }
 
 /** Counts an incorrect code once for each `requestId`, and returns `lockedUntil` if it starts a lockout. */

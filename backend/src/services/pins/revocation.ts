@@ -57,6 +57,7 @@ export async function revokeVisitorPins(
   transaction: Transaction,
 ): Promise<void> {
   const filter = { orgId: actor.orgId, membershipId };
-  for (const pin of await listUnexpiredVisitorPins(context, filter, transaction))
+  for (const pin of await listUnexpiredVisitorPins(context, filter, transaction)) {
     await markPinRevoked(actor, pin, transaction);
+  }
 }

@@ -23,8 +23,9 @@ async function assertCanIssue(
   transaction: Transaction,
 ): Promise<void> {
   const organisation = await lockOrganisation(orgId, transaction);
-  if (!organisation.visitorPinsEnabled)
+  if (!organisation.visitorPinsEnabled) {
     throw new ForbiddenError('Visitor PINs are turned off. Ask your administrator.');
+  }
   const pins = await listUnexpiredVisitorPins(context, { orgId, membershipId }, transaction);
   if (pins.length >= MAX_VISITOR_PINS_PER_RESIDENT) {
     const message = `You can have up to ${MAX_VISITOR_PINS_PER_RESIDENT} visitor PINs at a time. Revoke one first.`;

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { peopleEndpoints } from '@foyer/contract/people';
+import { siteEndpoints } from '@foyer/contract/sites';
+import { unitEndpoints } from '@foyer/contract/units';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SITE_ID } from '../support/fixtures';
+import { BUILDING_ID, buildPage, SITE_ID } from '../support/fixtures';
 import {
   buildPerson,
   flat,
@@ -11,6 +14,7 @@ import {
   toggleOption,
   waitForRequest,
 } from '../support/peopleFixtures';
+import { buildSiteTree, buildUnit } from '../support/siteFixtures';
 import {
   fillField,
   launchSignedIn,
@@ -151,6 +155,23 @@ describe('editing a person', () => {
     expect(await submitForm(peopleEndpoints.updatePerson)).toMatchObject({
       grants: [limitedGrant],
     });
+  });
+
+  it('replaces a unit with one in another building when units load by building', async () => {
+    const tower = { id: randomUUID(), siteId: SITE_ID, name: 'Tower', unitCount: 300 };
+    const buildings = [{ ...tower, id: BUILDING_ID, name: 'Block A' }, tower];
+    const penthouse = buildUnit({ name: 'Penthouse', buildingId: tower.id });
+    api.setResponse(siteEndpoints.getSiteTree, buildSiteTree({ buildings }));
+    api.setResponse(unitEndpoints.listUnits, ({ query }) =>
+      buildPage([flat, penthouse].filter((unit) => unit.buildingId === query.buildingId)),
+    );
+    await openPerson({ unitIds: [flat.id], unitNames: ['Flat 12'] });
+
+    await selectOption('Show units of', /Tower/);
+    await toggleOption('Unit', /Penthouse/);
+    await toggleOption('Unit', /Flat 12/);
+
+    expect(await submitForm(peopleEndpoints.updatePerson)).toEqual({ unitIds: [penthouse.id] });
   });
 
   it('clears a move-out date', async () => {

@@ -24,8 +24,9 @@ export function GrantCard({ form, index, target }: Props): ReactNode {
   const validTo = useField(form, `grants.${index}.validTo`);
   const schedule = useField(form, `grants.${index}.schedule`);
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!isExpanded && [validFrom, validTo, schedule].some((field) => field.errorMessage))
+  if (!isExpanded && [validFrom, validTo, schedule].some((field) => field.errorMessage)) {
     setIsExpanded(true);
+  }
 
   const { timezone } = target;
   const limits = [

@@ -18,8 +18,9 @@ export function GrantsField({ form, tree }: { form: PersonForm; tree: SiteTree }
   function selectTargets(targetIds: typeof grantedIds): void {
     remove(grantedIds.flatMap((id, index) => (targetIds.includes(id) ? [] : index)));
     for (const { field, value } of targets) {
-      if (targetIds.includes(value) && !grantedIds.includes(value))
+      if (targetIds.includes(value) && !grantedIds.includes(value)) {
         append({ ...UNLIMITED_GRANT, [field]: value });
+      }
     }
   }
 

@@ -17,8 +17,9 @@ export const ROLE_ICONS: Record<Role, IconName> = {
 };
 
 function formatMoveDates({ moveInDate, moveOutDate }: PersonSummary): string | null {
-  if (moveInDate && dayjs(moveInDate).isAfter(getServerTime()))
+  if (moveInDate && dayjs(moveInDate).isAfter(getServerTime())) {
     return `Move-in ${dayjs(moveInDate).format('D MMM YYYY')}`;
+  }
   return moveOutDate && `Move-out ${dayjs(moveOutDate).format('D MMM YYYY')}`;
 }
 

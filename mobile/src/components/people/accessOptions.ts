@@ -49,7 +49,7 @@ export function listGrantTargets(tree: SiteTree): GrantTarget[] {
         value: group.id,
         label: group.name,
         caption: `Group · ${site.name}`,
-        icon: 'select-group',
+        icon: 'key-chain-variant',
         field: 'entranceGroupId',
         timezone: site.timezone,
       })),
