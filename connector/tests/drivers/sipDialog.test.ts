@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { useSkippableTimeouts } from '../support/connectorContext';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { createRequest, getStatus } from './support/FakePanel';
 import { openPanelMedia } from './support/panelMedia';
 import {

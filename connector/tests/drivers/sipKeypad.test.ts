@@ -3,7 +3,7 @@ import { RtpPacket } from 'werift';
 import { loadAnnouncements } from '../../src/assets';
 import { createTone } from '../../src/drivers/sip/tones';
 import { useSkippableTimeouts } from '../support/connectorContext';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { createPacket } from './support/panelMedia';
 import { sendInvite } from './support/sipContext';
 

@@ -4,7 +4,7 @@ import { Socket as TcpSocket } from 'node:net';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { parseMessage } from '../../src/drivers/sip/message';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { createRequest, FakePanel, getStatus } from './support/FakePanel';
 import { createPacket, openPanelMedia } from './support/panelMedia';
 import { startConnectedCall, startSipDriver } from './support/sipContext';
@@ -114,6 +114,10 @@ describe('malformed input', { timeout: 120_000 }, () => {
     });
     await fc.assert(property, { seed: SEED, numRuns: 100, endOnFailure: true });
 
+    // Shows that some corrupted requests passed authentication and reached the later stages.
+    expect(sender.messages.filter((message) => getStatus(message) <= 200).length).toBeGreaterThan(
+      20,
+    );
     expect(listErrorLines(logLines)).toEqual([]);
     expect(listBlockedAttempts()).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { RtcpPacketConverter, RtpPacket } from 'werift';
 import { createSrtpContext } from '../../src/drivers/sip/srtp';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { DEVICE_PASSWORD } from './support/FakeDevice';
 import { JPEG, startFakeDevice } from './support/fixtures';
 import { createPacket, openMediaPort, openPanelMedia, PANEL_SRTP_KEY } from './support/panelMedia';

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { parse, write } from 'sdp-transform';
 import { RTCPeerConnection, useH264, type RtpPacket } from 'werift';
 import { createIceConfig } from '../../media/iceConfig';
 import type { CameraStream, Unsubscribe, VideoCodec } from '../types';
@@ -11,21 +10,27 @@ const INACTIVITY_TIMEOUT_MS = 15_000;
 export class WhepStream implements CameraStream {
   readonly codec: VideoCodec = { name: 'H264' };
   private readonly events = new EventEmitter<{ packet: [RtpPacket]; end: [] }>();
-  private readonly peer = new RTCPeerConnection({
-    ...createIceConfig([], MEDIAMTX_ADDRESS),
-    codecs: { video: [useH264()] },
-  });
+  private readonly peer: RTCPeerConnection;
   private readonly inactivityTimer = setTimeout(
     () => this.events.emit('end'),
     INACTIVITY_TIMEOUT_MS,
   );
   private sessionPath: string | null = null;
 
-  constructor(private readonly port: number) {}
+  constructor(private readonly port: number) {
+    // Full ICE connects about 300 ms sooner than ICE-lite. The loopback URL only displaces werift's
+    // default, a public STUN server: openSession disables STUN before candidates are gathered.
+    const iceServers = [{ urls: [`stun:${MEDIAMTX_ADDRESS}:${port}`] }];
+    this.peer = new RTCPeerConnection({
+      ...createIceConfig(iceServers, MEDIAMTX_ADDRESS),
+      codecs: { video: [useH264()] },
+    });
+  }
 
   /** Resolves before ICE connects, so that the viewer's handshake runs concurrently. */
   async openSession(pathName: string): Promise<void> {
     const { dtlsTransport } = this.peer.addTransceiver('video', { direction: 'recvonly' });
+    dtlsTransport.iceTransport.connection.stunServer = undefined;
     dtlsTransport.onRtp.subscribe((packet) => {
       this.inactivityTimer.refresh();
       this.events.emit('packet', packet);
@@ -38,9 +43,7 @@ export class WhepStream implements CameraStream {
     const { status, headers, body } = await requestMediaMtx(this.port, `/${pathName}/whep`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/sdp' },
-      // werift writes a=ice-lite in the media section, but it is a session attribute. Without it
-      // neither peer takes the controlling role.
-      body: write({ ...parse(offer.string), icelite: 'ice-lite' }),
+      body: offer.string,
     });
     if (status === 404) throw new Error(`MediaMTX has no stream on the path ${pathName}`);
     this.sessionPath = headers.get('location');

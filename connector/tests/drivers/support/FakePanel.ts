@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { connect as connectTls } from 'node:tls';
 import { onTestFinished } from 'vitest';
 import { readStreamMessages } from '../../../src/drivers/sip/readStreamMessages';
-import { waitUntil } from '../../support/waitUntil';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { calculateDigest, parseDigestHeader } from './digest';
 import { bindTestSocket } from './panelMedia';
 

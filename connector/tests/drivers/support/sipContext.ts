@@ -2,7 +2,7 @@ import { onTestFinished } from 'vitest';
 import { sipConfigSchema } from '../../../src/drivers/sip/config';
 import { SipPanelDriver } from '../../../src/drivers/sip/SipPanelDriver';
 import type { DeviceEventInput, PanelCall } from '../../../src/drivers/types';
-import { waitUntil } from '../../support/waitUntil';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import {
   createRequest,
   FakePanel,
