@@ -42,10 +42,12 @@ export const entranceSettingsSchema = entranceFieldsSchema.superRefine((settings
     if (settings[field] === null) context.addIssue({ code: 'custom', path: [field], message });
   }
 
-  if (settings.controllerId !== null)
+  if (settings.controllerId !== null) {
     requireField('relay', 'Choose the relay that opens this entrance');
-  if (settings.relay !== null)
+  }
+  if (settings.relay !== null) {
     requireField('controllerId', 'Choose the controller that has this relay');
+  }
   if (settings.requireNearby || settings.lat !== null || settings.lng !== null) {
     requireField('lat', 'Enter the latitude of the entrance');
     requireField('lng', 'Enter the longitude of the entrance');

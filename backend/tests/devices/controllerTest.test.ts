@@ -144,8 +144,9 @@ describe('the relays', () => {
 describe('the email', () => {
   async function createReport(deliveryStatus: 'sent' | 'failed') {
     const { postTest, organisation, engineer, path } = await createTestableInstallation();
-    if (deliveryStatus === 'failed')
+    if (deliveryStatus === 'failed') {
       backend.mailbox.refusedRecipients.add(organisation.reportEmail);
+    }
     const agent = requestAs(engineer);
     const reportPath = `${path}/tests/${(await postTest()).body.id}`;
     await waitUntil(

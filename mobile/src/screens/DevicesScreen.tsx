@@ -35,7 +35,7 @@ const NO_MATCHES: EmptyStateProps = {
 function listStatusOptions(controllers: Controller[]): Option<ControllerStatus | null>[] {
   const statusOptions = controllerStatusSchema.options.map((status) => {
     const matchCount = controllers.filter((controller) => controller.status === status).length;
-    return { value: status, label: `${STATUS_APPEARANCES[status].label} ${matchCount}` };
+    return { value: status, label: `${STATUS_APPEARANCES[status].label} (${matchCount})` };
   });
   return [{ value: null, label: 'All' }, ...statusOptions];
 }

@@ -6,6 +6,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { QueryList } from '../components/ui/QueryList';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useExpansion } from '../hooks/useExpansion';
 import { useStackNavigation } from '../navigation/stack';
 import { useMembership, usePermission } from '../store/accountStore';
@@ -29,13 +30,14 @@ export function SitesScreen(): ReactNode {
   const canEdit = usePermission('sites:manage');
   const query = useQuery(siteTreeStore, useMembership().orgId);
   const [search, setSearch] = useState('');
+  const debouncedSearch = useDebouncedValue(search);
   const { getExpansion, resetExpansion } = useExpansion();
 
   const tree = query.data;
   const sites = useMemo(() => (tree ? buildSiteNodes(tree) : []), [tree]);
   const nodes = useMemo(
-    () => tree && listTreeNodes(tree.buildingGroups, sites, search),
-    [tree, sites, search],
+    () => tree && listTreeNodes(tree.buildingGroups, sites, debouncedSearch),
+    [tree, sites, debouncedSearch],
   );
 
   const addSiteAction = { label: 'Add site', onPress: () => navigation.navigate('SiteForm', {}) };

@@ -23,6 +23,12 @@ const STATUS_TONES: Record<TestItem['status'], Tone> = {
   skipped: 'neutral',
 };
 
+const STATUS_ORDER: TestItem['status'][] = ['failed', 'warning', 'passed', 'skipped'];
+
+function sortByStatus(items: TestItem[]): TestItem[] {
+  return STATUS_ORDER.flatMap((status) => items.filter((item) => item.status === status));
+}
+
 function DeliveryBanner({ report }: { report: TestReport }): ReactNode {
   const { controllerId, id: reportId, emailedTo, deliveryStatus } = report;
   switch (deliveryStatus) {
@@ -59,7 +65,7 @@ export function TestReportScreen({ route }: ScreenProps<'TestReport'>): ReactNod
           <TestReportCard report={report} />
           <DeliveryBanner report={report} />
           <Section title="Checks">
-            {report.items.map(({ name, status, detail }, index) => (
+            {sortByStatus(report.items).map(({ name, status, detail }, index) => (
               <ListItem
                 key={index}
                 title={name}

@@ -38,31 +38,44 @@ export interface HeadingNode {
 
 export type TreeNode = HeadingNode | SiteNode;
 
-function buildSiteNode(tree: SiteTree, site: Site): SiteNode {
-  const entrances = tree.entrances.filter(({ siteId }) => siteId === site.id);
-  const buildings = tree.buildings.filter(({ siteId }) => siteId === site.id);
-  const entranceGroups = tree.entranceGroups.filter(({ siteId }) => siteId === site.id);
-  return {
-    ...site,
-    kind: 'site',
-    isFiltered: false,
-    buildingCount: buildings.length,
-    entranceCount: entrances.length,
-    buildings: buildings.map((building) => ({
+function groupBySiteId<Item extends { siteId: string }>(items: Item[]): Map<string, Item[]> {
+  const itemsBySiteId = new Map<string, Item[]>();
+  for (const item of items) {
+    const siteItems = itemsBySiteId.get(item.siteId) ?? [];
+    siteItems.push(item);
+    itemsBySiteId.set(item.siteId, siteItems);
+  }
+  return itemsBySiteId;
+}
+
+export function buildSiteNodes(tree: SiteTree): SiteNode[] {
+  const entrancesBySiteId = groupBySiteId(tree.entrances);
+  const buildingsBySiteId = groupBySiteId(tree.buildings);
+  const groupsBySiteId = groupBySiteId(tree.entranceGroups);
+
+  return tree.sites.map((site) => {
+    const entrances = entrancesBySiteId.get(site.id) ?? [];
+    const buildings = (buildingsBySiteId.get(site.id) ?? []).map((building) => ({
       ...building,
       entrances: entrances.filter(({ buildingId }) => buildingId === building.id),
-    })),
-    entranceGroups: entranceGroups.map((group) => ({
+    }));
+    const entranceGroups = (groupsBySiteId.get(site.id) ?? []).map((group) => ({
       ...group,
       entranceNames: entrances
         .filter(({ id }) => group.entranceIds.includes(id))
         .map(({ name }) => name),
-    })),
-  };
-}
+    }));
 
-export function buildSiteNodes(tree: SiteTree): SiteNode[] {
-  return tree.sites.map((site) => buildSiteNode(tree, site));
+    return {
+      ...site,
+      kind: 'site',
+      isFiltered: false,
+      buildingCount: buildings.length,
+      entranceCount: entrances.length,
+      buildings,
+      entranceGroups,
+    };
+  });
 }
 
 /** A record matches if every word of `search` is in its name or in an ancestor's. */

@@ -15,10 +15,11 @@ export async function sendControllerCommand<Name extends CommandName>(
   payload: CommandPayload<Name>,
 ): Promise<Acknowledgement<CommandResponse<Name>>> {
   const controller = await Controller.findByPk(controllerId, { attributes: ['connectionId'] });
-  if (!controller?.connectionId)
+  if (!controller?.connectionId) {
     return {
       ok: false,
       error: { code: 'offline', message: `Controller ${controllerId} is not connected` },
     };
+  }
   return context.realtime.controllers.sendCommand(controller.connectionId, name, payload);
 }

@@ -58,8 +58,9 @@ async function collectTestItems(
     {},
     CHECKS_TIMEOUT_MS,
   );
-  if (!response.ok || response.data.items.length === 0)
+  if (!response.ok || response.data.items.length === 0) {
     return createLinkFailure('The controller did not return its test results');
+  }
 
   const entrances = await Entrance.findAll({
     where: { controllerId: controller.id, siteId: site.id },

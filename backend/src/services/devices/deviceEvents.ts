@@ -44,8 +44,9 @@ async function findEventOwner(
     where: { controllerId, releasedAt: { [Op.gt]: at } },
     order: ['releasedAt'],
   });
-  if (release)
+  if (release) {
     return { orgId: release.orgId, siteId: release.siteId, entranceId: null, entranceName: null };
+  }
   const [owner] = await selectRows<EventOwner>(context, CURRENT_OWNER_SQL, { controllerId, relay });
   return owner;
 }
@@ -74,8 +75,9 @@ export async function recordDeviceEvent(
   });
   if (insertedRows.length === 0) return;
 
-  if (owner.entranceId && isRecentAlarm(event))
+  if (owner.entranceId && isRecentAlarm(event)) {
     captureEntranceCamera(context, owner.entranceId, 'alarm');
+  }
   if (event.alarmUntil) await raiseTimedAlarm(context, controllerId, event.alarmUntil);
   await emitToDeviceStaff(context, owner.siteId, 'device:event', { controllerId });
 }

@@ -44,11 +44,12 @@ export async function claimController(
   const controller = await Controller.findOne({
     where: { serial, claimCodeHash: hashToken(claimCode) },
   });
-  if (!controller)
+  if (!controller) {
     throw new ValidationError({
       field: 'claimCode',
       message: 'That serial and claim code do not match a controller.',
     });
+  }
 
   await context.sequelize.transaction(async (transaction) => {
     await controller.reload({ lock: transaction.LOCK.NO_KEY_UPDATE, transaction });

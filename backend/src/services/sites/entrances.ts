@@ -21,50 +21,51 @@ async function requireEntrance(auth: Auth, entranceId: string): Promise<SiteReco
   return requireSiteRecord(auth, await Entrance.findByPk(entranceId), 'sites:manage', 'Entrance');
 }
 
-async function assertRelayIsAvailable(
+async function assertReferencesAreAtSite(
   site: Site,
-  { controllerId, relay }: Entrance,
+  entrance: Entrance,
+  transaction: Transaction,
+): Promise<void> {
+  if (entrance.changed('buildingId')) {
+    const row = await Building.findByPk(entrance.buildingId, { transaction });
+    const reference = { row, field: 'buildingId', resourceName: 'Building' };
+    await assertRowIsAtSite(site, reference, transaction);
+  }
+
+  if (entrance.changed('controllerId') && entrance.controllerId) {
+    // The lock prevents a concurrent release from leaving the entrance linked to the controller.
+    const lock = transaction.LOCK.NO_KEY_UPDATE;
+    const row = await Controller.findByPk(entrance.controllerId, { lock, transaction });
+    const reference = { row, field: 'controllerId', resourceName: 'Controller' };
+    await assertRowIsAtSite(site, reference, transaction);
+  }
+
+  if (entrance.changed('cameraId') && entrance.cameraId) {
+    const row = await Camera.findByPk(entrance.cameraId, { transaction });
+    const reference = { row, field: 'cameraId', resourceName: 'Camera' };
+    await assertRowIsAtSite(site, reference, transaction);
+  }
+}
+
+async function assertRelayIsUnused(
+  { id, controllerId, relay }: Entrance,
   transaction: Transaction,
 ): Promise<void> {
   if (!controllerId) return;
-  // The lock prevents a concurrent release from leaving the entrance linked to the controller.
-  const row = await Controller.findByPk(controllerId, {
-    lock: transaction.LOCK.NO_KEY_UPDATE,
-    transaction,
-  });
-  await assertRowIsAtSite(
-    site,
-    { row, field: 'controllerId', resourceName: 'Controller' },
-    transaction,
-  );
-  const otherEntrance = await Entrance.findOne({ where: { controllerId, relay }, transaction });
-  if (otherEntrance)
-    throw new ValidationError({
-      field: 'relay',
-      message: `Relay ${relay} already opens ${otherEntrance.name}`,
-    });
+  const assignedEntrance = await Entrance.findOne({ where: { controllerId, relay }, transaction });
+  if (assignedEntrance && assignedEntrance.id !== id) {
+    const message = `Relay ${relay} already opens ${assignedEntrance.name}`;
+    throw new ValidationError({ field: 'relay', message });
+  }
 }
 
-/** Checks each reference that has changed, then saves the row. */
 async function saveEntrance(
   site: Site,
   entrance: Entrance,
   transaction: Transaction,
 ): Promise<Entrance> {
-  if (entrance.changed('buildingId')) {
-    const row = await Building.findByPk(entrance.buildingId, { transaction });
-    await assertRowIsAtSite(
-      site,
-      { row, field: 'buildingId', resourceName: 'Building' },
-      transaction,
-    );
-  }
-  if (entrance.changed('controllerId') || entrance.changed('relay'))
-    await assertRelayIsAvailable(site, entrance, transaction);
-  if (entrance.changed('cameraId') && entrance.cameraId) {
-    const row = await Camera.findByPk(entrance.cameraId, { transaction });
-    await assertRowIsAtSite(site, { row, field: 'cameraId', resourceName: 'Camera' }, transaction);
-  }
+  await assertReferencesAreAtSite(site, entrance, transaction);
+  await assertRelayIsUnused(entrance, transaction);
   return entrance.save({ transaction });
 }
 

@@ -60,8 +60,9 @@ export async function serializeEntranceGroups(
     where: { entranceGroupId: [...bodies.keys()] },
     raw: true,
   });
-  for (const member of members)
+  for (const member of members) {
     bodies.get(member.entranceGroupId)?.entranceIds.push(member.entranceId);
+  }
   return [...bodies.values()];
 }
 
@@ -97,8 +98,9 @@ export async function listEntranceGroups(
 export async function listUnits(auth: Auth, query: UnitPageQuery): Promise<Page<Unit>> {
   const { buildingId } = query;
   const siteIds = await listQueriedSiteIds(auth, query);
-  if (buildingId)
+  if (buildingId) {
     await requireSiteRecord(auth, await Building.findByPk(buildingId), 'sites:read', 'Building');
+  }
   return findPageByName(Unit, { siteId: siteIds, ...(buildingId && { buildingId }) }, query);
 }
 

@@ -44,8 +44,9 @@ async function assertGroupInOrganisation(
   groupId: SiteFields['groupId'],
   orgId: string,
 ): Promise<void> {
-  if (groupId && !(await BuildingGroup.findOne({ where: { id: groupId, orgId } })))
+  if (groupId && !(await BuildingGroup.findOne({ where: { id: groupId, orgId } }))) {
     throw new NotFoundError('Building group');
+  }
 }
 
 async function removeSiteFromScopes(

@@ -57,8 +57,9 @@ export async function updateUnit(
   changes: Partial<UnitFields>,
 ): Promise<Unit> {
   const record = await requireUnit(auth, unitId);
-  if (changes.dialCode && changes.dialCode !== record.row.dialCode)
+  if (changes.dialCode && changes.dialCode !== record.row.dialCode) {
     await assertDialCodeIsUnused(record.site.id, changes.dialCode);
+  }
   return updateStructureRow(context, UNIT_LEVEL, record, (unit, transaction) =>
     unit.update(changes, { transaction }),
   );

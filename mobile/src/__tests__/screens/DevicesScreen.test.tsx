@@ -79,7 +79,7 @@ it.each([
 it('filters by status', async () => {
   await openDevices(onlineController, offlineController);
 
-  await pressControl('radio', 'Offline 1');
+  await pressControl('radio', 'Offline (1)');
 
   expect(await screen.findByText(/^FC-/)).toHaveTextContent('FC-2002');
 });

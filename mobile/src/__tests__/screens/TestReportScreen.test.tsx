@@ -22,6 +22,17 @@ it("shows the result, and each item's name, detail and status", async () => {
   expect(screen.root).toHaveTextContent(/Test failed.*Relay 2No responseFailed/);
 });
 
+it('lists failed items first', async () => {
+  await openReport({
+    items: [
+      { name: 'Clock', status: 'passed', detail: '' },
+      { name: 'Relay 2', status: 'failed', detail: '' },
+    ],
+  });
+
+  expect(screen.root).toHaveTextContent(/Relay 2.*Clock/);
+});
+
 it('updates the delivery status after device:event', async () => {
   await openReport({ deliveryStatus: 'pending' });
   api.setResponse(deviceHistoryEndpoints.getTestReport, {

@@ -16,7 +16,7 @@ export function ReleaseButton({ controller }: { controller: Controller }): React
     const { id, serial, entrances } = controller;
     const entranceNames = entrances.map(({ name }) => name).join(', ');
     const isConfirmed = await requestConfirmation({
-      title: `Release ${serial}?`,
+      title: 'Release this controller?',
       message: entranceNames
         ? `${entranceNames} will stop ringing and unlocking.\n\n${RELEASE_MESSAGE}`
         : RELEASE_MESSAGE,

@@ -37,15 +37,17 @@ function LocationResultBanner({
       />
     );
   }
-  if (result.status === 'mocked')
+  if (result.status === 'mocked') {
     return <Banner tone="error" message="Turn off mock locations, or type the position." />;
-  if (result.status !== 'available')
+  }
+  if (result.status !== 'available') {
     return (
       <Banner
         tone="error"
         message="Your location is unavailable. Turn on location, or type the position."
       />
     );
+  }
 
   const accuracy = `Accurate to about ${Math.ceil(result.location.accuracyM)} m`;
   return result.location.accuracyM > radiusM ? (

@@ -44,6 +44,7 @@ export function TreeRow({
         <AppText
           variant={isExpandable ? 'bodyStrong' : 'body'}
           color={variant === 'action' ? 'primary' : 'text'}
+          numberOfLines={3}
         >
           {title}
         </AppText>
