@@ -53,6 +53,10 @@
       .open-app {
         margin-top: auto;
       }
+      /* react-native-web ignores a switch's thumbColor while it is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>
