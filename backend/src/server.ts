@@ -81,13 +81,16 @@ export async function startBackend(config: Config, logger: Logger): Promise<Back
       shutdownController.abort();
       httpServer.close();
       metricsServer?.close();
+
       // Controllers stay connected meanwhile, because requests and jobs wait for their responses.
       await workers.stop();
       await waitWithTimeout(activeRequests.waitUntilIdle(), DRAIN_TIMEOUT_MS);
+
       httpServer.closeAllConnections();
       await waitWithTimeout(realtime.closeServers(), SOCKET_CLOSE_TIMEOUT_MS);
       realtime.controllers.cancelPendingCommands();
       await backgroundTasks.waitUntilIdle();
+
       await realtime.adapterPool.end();
       await context.exportPool.end();
       await sequelize.close();

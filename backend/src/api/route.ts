@@ -60,8 +60,9 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
   for (const { endpoint, createHandler } of routes) {
     const middleware: RequestHandler[] = [];
     if (!endpoint.isPublic) middleware.push(createAuthenticator(context));
-    if (endpoint.body)
+    if (endpoint.body) {
       middleware.push(json({ limit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }));
+    }
     router[endpoint.method](endpoint.path, ...middleware, createHandler(context));
   }
   return router;

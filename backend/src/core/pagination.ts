@@ -14,8 +14,9 @@ export function decodeCursor<Schema extends z.ZodType>(
   const result = sortKeySchema.safeParse(
     Buffer.from(cursor, 'base64url').toString().split(SEPARATOR),
   );
-  if (!result.success)
+  if (!result.success) {
     throw new ValidationError({ field: 'cursor', message: 'Refresh the list and try again.' });
+  }
   return result.data;
 }
 

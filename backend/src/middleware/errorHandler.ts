@@ -18,10 +18,12 @@ function convertToHttpError(error: unknown): HttpError {
   }
   // Express and its body parser set `status` on the errors that a client causes.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
-  if (status === 413)
+  if (status === 413) {
     return new HttpError(413, 'body_too_large', 'That is too much data to send at once.');
-  if (status >= 400 && status < 500)
+  }
+  if (status >= 400 && status < 500) {
     return new HttpError(400, 'malformed_request', 'The request could not be read.');
+  }
   return new InternalError();
 }
 
@@ -29,8 +31,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const requestId = String(response.getHeader(REQUEST_ID_HEADER));
     const httpError = convertToHttpError(error);
-    if (httpError instanceof InternalError)
+    if (httpError instanceof InternalError) {
       logger.error({ err: error, requestId }, 'Request failed');
+    }
     if (response.headersSent) {
       // Destroy the connection, so that the client cannot take a partial body as complete.
       response.destroy();

@@ -40,7 +40,7 @@ export class FakePushRelay {
       const { reason, status, delay } = this.behaviours.get(tokens[0]) ?? {};
       await delay;
       if (status) return response.writeHead(status).end();
-      if (reason)
+      if (reason) {
         logs.push({
           notif_id,
           type: 'failed-push',
@@ -49,6 +49,7 @@ export class FakePushRelay {
           message: '',
           error: reason,
         });
+      }
     }
     response.end(JSON.stringify({ success: 'ok', counts: notifications.length, logs }));
   }

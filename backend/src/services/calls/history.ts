@@ -28,7 +28,7 @@ const PAST_OUTCOME = "c.outcome <> 'ringing' AND ($outcome::text IS NULL OR c.ou
 const RINGING_CALLS_SQL = `${VISIBLE_CALLS_SQL}
   AND c.ended_at IS NULL AND c.outcome = 'ringing' AND ${BEFORE_CURSOR} ${NEWEST_FIRST}`;
 
-// Each branch reads at most one page from an index, so the cost does not grow with the history.
+// Each branch reads an index in order and stops after one page, instead of sorting the history.
 const PAST_CALLS_SQL = `${VISIBLE_CALLS_SQL} AND c.id = ANY (ARRAY(
     SELECT page.id FROM memberships own, LATERAL (
       SELECT c.id FROM calls c
@@ -61,11 +61,13 @@ export async function listCalls(
   const sortKey = decodeCursor(sortKeySchema, cursor) ?? { isRinging: true, ...FIRST_PAGE_KEY };
   const bind = { ...phone, outcome: outcome ?? null, rowLimit: limit + 1 };
   const calls: VisibleCall[] = [];
+
   if (sortKey.isRinging && (!outcome || outcome === 'ringing')) {
     calls.push(
       ...(await queryCalls<VisibleCall>(context, RINGING_CALLS_SQL, { ...bind, ...sortKey })),
     );
   }
+
   if (outcome !== 'ringing') {
     const pastKey = sortKey.isRinging ? FIRST_PAGE_KEY : sortKey;
     const pastCalls = await queryCalls<VisibleCall>(context, PAST_CALLS_SQL, {
@@ -75,6 +77,7 @@ export async function listCalls(
     // A call that stops ringing between the two queries is returned by both.
     calls.push(...pastCalls.filter((pastCall) => !calls.some(({ id }) => id === pastCall.id)));
   }
+
   const page = createPage(calls, limit, (call) => [
     call.outcome,
     call.startedAt.toISOString(),

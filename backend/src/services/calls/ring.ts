@@ -9,7 +9,7 @@ import { captureEntranceCamera } from '../logs/captures';
 import { pushToUsers } from '../push/delivery';
 import { createRingMessage } from '../push/messages';
 import { getPanelState, notifyMonitors } from './callEvents';
-import { queryCalls, serializeCall, type CallDetails, type CallRow } from './callRows';
+import { queryCalls, serializeCall, type CallDetails } from './callRows';
 
 interface NewCall extends CallDetails {
   entranceId: string;
