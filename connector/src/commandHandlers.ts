@@ -1,4 +1,4 @@
-import type { CommandHandlers } from './backend/commands';
+import type { CommandHandlers } from './client/commands';
 import type { Drivers } from './drivers/types';
 import { encodeImage } from './media/images';
 import { runSelfTest } from './selfTest';

@@ -19,7 +19,10 @@ function subscribeServices({
 }: Services): void {
   alarms.on('change', () => void heartbeat.reportStatus());
   cameras.on('change', () => void heartbeat.reportStatus());
-  heartbeat.on('success', () => outbox.flushEvents());
+  heartbeat.on('success', () => {
+    backend.retryReports();
+    outbox.flushEvents();
+  });
   backend.on('connect', () => {
     void heartbeat.reportStatus();
     void relays.resendRecentResults();

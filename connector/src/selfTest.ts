@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@foyer/contract/common';
 import type { TestItem } from '@foyer/contract/controllerProtocol';
-import type { Heartbeat } from './backend/Heartbeat';
-import type { ServerClock } from './backend/ServerClock';
+import type { Heartbeat } from './client/Heartbeat';
+import type { ServerClock } from './client/ServerClock';
 import type { CameraDriver, Drivers, RelayDriver } from './drivers/types';
 import { describeError, sanitizeDetail } from './errors';
 import { assertImageSize } from './media/images';

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, it, vi } from 'vitest';
-import { ServerClock } from '../src/backend/ServerClock';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { ServerClock } from '../src/client/ServerClock';
 import {
   createConnectorContext,
   startTestConnector,
@@ -123,6 +123,18 @@ describe('keypad', () => {
 
     expect(await panel.listener.handleKeypadCode(2, '0471')).toBe(expectedIsOpen);
     expect(backend.listReports('keypad:code')).toMatchObject([{ relay: 2, code: '0471' }]);
+  });
+
+  it('discards a code that Socket.IO buffered after a missed ping', async () => {
+    const { backend, panel } = await startTestConnector();
+    onTestFinished(() => void vi.useRealTimers());
+    vi.setSystemTime(Date.now() + 7_200_000);
+
+    void panel.listener.handleKeypadCode(1, '0471');
+    await backend.waitForReport('controller:heartbeat', 1);
+    await backend.flushReports();
+
+    expect(backend.listReports('keypad:code')).toEqual([]);
   });
 
   it('never sends a code that was typed during an outage', async () => {

@@ -107,6 +107,17 @@ describe('call end', () => {
     expect(await answerCall()).toMatchObject({ error: { code: 'call_ended' } });
   });
 
+  it('resends call:end after the next heartbeat when the backend failed to store it', async () => {
+    const { backend, inputs, panelCall, sessionId } = await startRingingCall();
+    backend.responders['call:end'] = vi.fn().mockRejectedValueOnce(new Error('database'));
+    panelCall.hangUpFromPanel();
+    await backend.waitForReport('call:end');
+
+    inputs.listener({ type: 'tamper', relay: 1, name: 'Case', isActive: true });
+
+    expect(await backend.waitForReport('call:end', 1)).toEqual({ sessionId });
+  });
+
   it('hangs up and reports call:end when the connector stops', async () => {
     const { backend, panelCall, sessionId, stopConnector } = await startRingingCall();
 

@@ -3,7 +3,7 @@ import type { ReportResponse } from '@foyer/contract/controllerProtocol';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contract/timing';
 import type { Logger } from 'pino';
 import type { AnnouncementName, Announcements } from '../assets';
-import { ReportRejectedError, type BackendClient } from '../backend/BackendClient';
+import { ReportRejectedError, type BackendClient } from '../client/BackendClient';
 import type { PanelCall } from '../drivers/types';
 import { describeError } from '../errors';
 import { encodeImage } from '../media/images';

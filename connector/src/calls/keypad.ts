@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
-import type { BackendClient } from '../backend/BackendClient';
+import type { BackendClient } from '../client/BackendClient';
 
 /** Resolves with whether the door opened. A code is never stored, logged or resent. */
 export async function submitKeypadCode(

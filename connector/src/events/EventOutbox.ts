@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { controllerReports, DEVICE_EVENT_KINDS } from '@foyer/contract/controllerProtocol';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import type { BackendClient } from '../backend/BackendClient';
+import type { BackendClient } from '../client/BackendClient';
 import type { DeviceEventInput } from '../drivers/types';
 import { sanitizeDetail } from '../errors';
 import { StateFile } from '../StateFile';

@@ -1,6 +1,6 @@
 import type { CommandPayload } from '@foyer/contract/controllerProtocol';
 import type { Logger } from 'pino';
-import type { BackendClient } from '../backend/BackendClient';
+import type { BackendClient } from '../client/BackendClient';
 import { CommandError } from '../errors';
 import { createIceConfig } from './iceConfig';
 import { MediaSession } from './MediaSession';

@@ -1,7 +1,7 @@
 import type { CommandPayload } from '@foyer/contract/controllerProtocol';
 import type { RelayInfo } from '@foyer/contract/devices';
 import type { Logger } from 'pino';
-import type { BackendClient } from '../backend/BackendClient';
+import type { BackendClient } from '../client/BackendClient';
 import type { RelayDriver } from '../drivers/types';
 import { describeError } from '../errors';
 import type { EventOutbox } from '../events/EventOutbox';

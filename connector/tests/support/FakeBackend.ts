@@ -101,7 +101,7 @@ export class FakeBackend {
       try {
         acknowledge({ ok: true, data: (await this.responders[name]?.()) ?? null });
       } catch (error) {
-        acknowledge({ ok: false, error: { code: 'rejected', message: String(error) } });
+        acknowledge({ ok: false, error: { code: 'internal_error', message: String(error) } });
       }
     });
   }

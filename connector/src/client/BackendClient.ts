@@ -15,6 +15,8 @@ import { ServerClock } from './ServerClock';
 const RESPONSE_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 5_000;
+const MAX_PENDING_RETRY_COUNT = 100;
+const TRANSIENT_ERROR_CODES = ['internal_error', 'rate_limited'];
 
 interface BackendClientOptions {
   backendUrl: string;
@@ -24,12 +26,19 @@ interface BackendClientOptions {
 }
 
 /** The backend received a report and acknowledged it with an error. */
-export class ReportRejectedError extends Error {}
+export class ReportRejectedError extends Error {
+  readonly isTransient: boolean;
+
+  constructor(name: ReportName, { code, message }: { code: string; message: string }) {
+    super(`backend rejected ${name} with ${code}: ${message}`);
+    this.isTransient = TRANSIENT_ERROR_CODES.includes(code);
+  }
+}
 
 /** The Socket.IO connection to the backend. A failed connection attempt also emits `disconnect`. */
 export class BackendClient extends EventEmitter<{ connect: []; disconnect: [] }> {
   readonly clock = new ServerClock();
-  private readonly pendingRetries = new Set<() => void>();
+  private readonly pendingRetries: (() => Promise<void>)[] = [];
   private socket: Socket | null = null;
   private reconnectTimer?: NodeJS.Timeout;
   private reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -80,14 +89,11 @@ export class BackendClient extends EventEmitter<{ connect: []; disconnect: [] }>
     const response = acknowledgementSchema.parse(
       await this.socket.timeout(RESPONSE_TIMEOUT_MS).emitWithAck<string>(name, payload),
     );
-    if (!response.ok) {
-      const { code, message } = response.error;
-      throw new ReportRejectedError(`backend rejected ${name} with ${code}: ${message}`);
-    }
+    if (!response.ok) throw new ReportRejectedError(name, response.error);
     return controllerReports[name].response.parse(response.data) as ReportResponse<Name>;
   }
 
-  /** Sends an idempotent report, and repeats it after each reconnect until it is acknowledged. */
+  /** Sends an idempotent report, and queues it for `retryReports` after a transient failure. */
   async sendReportWithRetry<Name extends 'call:snapshot' | 'call:end' | 'media:closed'>(
     name: Name,
     payload: ReportPayload<Name>,
@@ -96,17 +102,20 @@ export class BackendClient extends EventEmitter<{ connect: []; disconnect: [] }>
       await this.sendReport(name, payload);
     } catch (error) {
       this.options.logger.debug({ err: error, report: name }, 'report failed');
-      if (error instanceof ReportRejectedError) return;
-      this.pendingRetries.add(() => void this.sendReportWithRetry(name, payload));
+      if (error instanceof ReportRejectedError && !error.isTransient) return;
+      this.pendingRetries.push(() => this.sendReportWithRetry(name, payload));
+      if (this.pendingRetries.length > MAX_PENDING_RETRY_COUNT) this.pendingRetries.shift();
     }
+  }
+
+  retryReports(): void {
+    for (const retryReport of this.pendingRetries.splice(0)) void retryReport();
   }
 
   private handleConnect(): void {
     this.options.logger.info('connected to the backend');
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.emit('connect');
-    for (const retryReport of this.pendingRetries) retryReport();
-    this.pendingRetries.clear();
   }
 
   private scheduleReconnect(handlers: CommandHandlers, reason: string): void {
