@@ -71,6 +71,7 @@ test("an operator's changes reach a new resident's open app", async ({ stack, op
   await followSignInInstructions(phone, stack.backend.mailbox, email);
   await expect(getText(phone, 'No entrances yet — ask your administrator.')).toBeVisible();
 
+  await operatorPhone.bringToFront();
   await pressButton(operatorPhone, /Nina Novak/);
   await selectOptions(operatorPhone, 'Access', ['Front door']);
   await pressButton(operatorPhone, 'Save');

@@ -75,6 +75,7 @@ test.describe('the keypad', () => {
     await adminPhone.getByRole('switch', { name: 'Visitor PINs' }).click();
     await pressButton(adminPhone, 'Save');
 
+    await phone.bringToFront();
     await pressButton(phone, /Visitor PINs/);
     await pressButton(phone, 'New visitor PIN');
     await fillField(phone, 'Who is it for?', 'Groceries');

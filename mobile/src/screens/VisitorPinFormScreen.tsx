@@ -20,7 +20,7 @@ import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useApiForm } from '../hooks/useApiForm';
-import { useField } from '../hooks/useField';
+import { useField, type FieldBinding } from '../hooks/useField';
 import { useMembership } from '../store/accountStore';
 import { entranceListStore } from '../store/entranceStore';
 import { useQuery } from '../store/query/queryStore';
@@ -56,7 +56,7 @@ function VisitorPinEditor({ entrances, onCreated }: Props): ReactNode {
     sendRequest: createVisitorPin,
     onSuccess: onCreated,
   });
-  const kind = useField(form, 'kind');
+  const kind: FieldBinding<NewVisitorPin['kind']> = useField(form, 'kind');
   const entranceIds = useField(form, 'entranceIds');
   const timezone = getSelectionTimezone(entrances, entranceIds.value);
   const { hint, placeholder } = KIND_TEXTS[kind.value];
