@@ -6,8 +6,8 @@ export const MAX_ID_LIST_LENGTH = 500;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
 
-// eslint-disable-next-line no-control-regex -- the pattern exists to reject control characters
-const PRINTABLE_TEXT_PATTERN = /^[^\u0000-\u001f\u007f]*$/;
+// eslint-disable-next-line no-control-regex -- it rejects control characters and lone surrogates
+const PRINTABLE_TEXT_PATTERN = /^[^\u0000-\u001f\u007f\ud800-\udfff]*$/u;
 
 export const idSchema = z.uuid('Choose an item from the list').toLowerCase();
 
@@ -36,7 +36,10 @@ export const emailSchema = z
 /** An instant in ISO 8601 with an offset. */
 export const dateTimeSchema = z.iso
   .datetime({ offset: true, error: 'Enter a date and time' })
-  .refine((value) => value.startsWith('2'), 'Enter a year from 2000 to 2999');
+  .refine(
+    (value) => Date.parse(value) >= Date.UTC(2000, 0) && Date.parse(value) < Date.UTC(3000, 0),
+    'Enter a year from 2000 to 2999',
+  );
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(1000).optional(),

@@ -168,3 +168,16 @@ it('logs an incorrect code as denied_scope', async () => {
 
   expect(await listEventResults(site.entrance)).toEqual(['denied_scope']);
 });
+
+it('logs denied_offline when the last use fails after the code has been reissued', async () => {
+  const site = await createManagedSite();
+  await postPin(site, { code: '482913', usesLeft: 1 });
+  site.controller.commandHandlers['relay:pulse'] = async () => {
+    await postPin(site, { code: '482913' }).expect(201);
+    return { status: 'failed' };
+  };
+
+  await enterCode(site, '482913');
+
+  expect(await listEventResults(site.entrance)).toEqual(['denied_offline']);
+});

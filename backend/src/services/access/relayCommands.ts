@@ -11,14 +11,17 @@ const GRANT_SQL = `
   UPDATE access_events SET result = 'granted'
   WHERE id = $commandId AND controller_id = $controllerId AND result IN ('unconfirmed', 'denied_offline')`;
 
-// The door definitely did not open, so the use is returned to the PIN, if there is one.
+// The door definitely did not open, so the use is returned to the PIN, unless its code was reissued.
 const DENY_SQL = `
   WITH denied AS (
     UPDATE access_events SET result = 'denied_offline'
     WHERE id = $commandId AND controller_id = $controllerId AND result = 'unconfirmed'
-    RETURNING pin_id
+    RETURNING pin_id, at
   )
-  UPDATE pins SET uses_left = uses_left + 1 FROM denied WHERE pins.id = denied.pin_id`;
+  UPDATE pins SET uses_left = uses_left + 1 FROM denied WHERE pins.id = denied.pin_id AND NOT EXISTS (
+    SELECT FROM pins reissued
+    WHERE pins.uses_left = 0 AND reissued.code_hash = pins.code_hash AND reissued.created_at >= denied.at
+  )`;
 
 export async function recordRelayResult(
   context: AppContext,
