@@ -5,7 +5,7 @@
 
 backendUrl: https://foyer.example.com
 # Both are printed by `npm run cli -- provision-controller`.
-serial: FY-1001
+serial: FC-1001
 secret: '<controller secret>'
 
 # This computer's fixed IPv4 address on the devices' network. SIP, RTP and action URLs use it.
