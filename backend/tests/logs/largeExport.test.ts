@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { insertAccessEvents } from '../../../bench/support/accessEvents';
 import { createAccessEvents } from '../../../test/support/logFactories';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { selectRows } from '../../src/core/database';
 import { findAuthByToken } from '../../src/services/auth/sessions';
 import { exportLog } from '../../src/services/logs/logExport';
 import { selectAccessEvents } from '../../src/services/logs/logRanges';
@@ -13,6 +14,9 @@ import { createOnlineEntrance, postUnlock } from '../support/unlock';
 
 setUpBackend();
 
+const RUNNING_COPIES_SQL = `
+  SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'COPY%'`;
+
 let fixtures: Awaited<ReturnType<typeof createLogFixtures>>;
 
 beforeAll(async () => {
@@ -20,24 +24,40 @@ beforeAll(async () => {
   await insertAccessEvents(backend.context.sequelize, fixtures.property.orgId, 50_003);
 });
 
-/** Exports to an output that never finishes its first write. */
-async function startStalledExport() {
+async function exportTo(output: Writable) {
   const { context } = backend;
   const auth = await findAuthByToken(context, fixtures.admin.token);
   const selection = await selectAccessEvents(context, auth, { orgId: fixtures.property.orgId });
+  const request = { selection, columns: ACCESS_CSV_COLUMNS, cursor: undefined };
+  return exportLog(context, request, { output, onStart() {} });
+}
+
+/** Exports to an output that never finishes its first write. */
+async function startStalledExport() {
   const output = new Writable({ write() {} });
-  const completion = exportLog(
-    context,
-    { selection, columns: ACCESS_CSV_COLUMNS, cursor: undefined },
-    () => output,
-  );
+  const completion = exportTo(output);
+
   async function disconnectClient() {
     output.destroy();
     await completion;
   }
+
   onTestFinished(disconnectClient);
   await waitUntil(() => output.writableNeedDrain);
   return { output, disconnectClient };
+}
+
+function terminateCopyConnections() {
+  return selectRows(
+    backend.context,
+    `SELECT pg_terminate_backend(pid) FROM (${RUNNING_COPIES_SQL}) copies`,
+    {},
+  );
+}
+
+function countBusyExportConnections() {
+  const { totalCount, idleCount } = backend.context.exportPool;
+  return totalCount - idleCount;
 }
 
 it('splits 50,003 rows into two files, with none lost or repeated while events arrive', async () => {
@@ -53,7 +73,33 @@ it('splits 50,003 rows into two files, with none lost or repeated while events a
   expect(secondFile.headers['x-next-cursor']).toBeUndefined();
 });
 
+it('rejects if PostgreSQL closes the connection during the export', async () => {
+  let termination;
+  const output = new Writable({
+    write(_chunk, _encoding, finishWrite) {
+      termination ??= terminateCopyConnections();
+      termination.then(() => finishWrite());
+    },
+  });
+
+  await expect(exportTo(output)).rejects.toThrow(/connection|ECONNRESET/i);
+});
+
+it('releases the connection of a client that disconnects before the first byte', async () => {
+  await exportTo(new Writable().destroy());
+
+  expect(countBusyExportConnections()).toBe(0);
+});
+
 describe('with a stalled client', () => {
+  it('ends the COPY in PostgreSQL when the client disconnects', async () => {
+    const { disconnectClient } = await startStalledExport();
+
+    await disconnectClient();
+
+    await expect.poll(() => selectRows(backend.context, RUNNING_COPIES_SQL, {})).toEqual([]);
+  });
+
   it('buffers a small part of the 5 MB file while a whole other export runs', async () => {
     const { output } = await startStalledExport();
 

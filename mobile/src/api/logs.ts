@@ -74,7 +74,8 @@ export async function downloadLogFile({
   if (statusCode === 429) throw new ApiError('export_busy', EXPORT_BUSY_MESSAGE);
   if (statusCode !== 200) throw new ApiError('export_failed', 'The export could not be created.');
   // The response has no Content-Length, so a proxy can end a truncated body without an error.
-  if (countCsvRows(await files.readTextFile(path)) !== Number(headers[ROW_COUNT_HEADER]))
+  if (countCsvRows(await files.readTextFile(path)) !== Number(headers[ROW_COUNT_HEADER])) {
     throw createInterruptedError();
+  }
   return { path, nextCursor: headers[NEXT_CURSOR_HEADER] };
 }

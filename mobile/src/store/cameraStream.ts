@@ -59,8 +59,9 @@ export function openCameraStream(
   function setHasVideo(hasVideo: boolean): void {
     updateState({ hasVideo });
     clearTimeout(videoTimer);
-    if (!hasVideo)
+    if (!hasVideo) {
       videoTimer = setTimeout(() => failStream('No video from this camera.'), VIDEO_TIMEOUT_MS);
+    }
   }
 
   async function connectStream(): Promise<void> {

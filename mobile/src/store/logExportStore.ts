@@ -80,8 +80,9 @@ async function downloadFiles(
   signal: AbortSignal,
 ): Promise<string[]> {
   const expectedFileCount = Math.ceil(rowCount / MAX_EXPORT_ROWS);
-  if (expectedFileCount > 1 && !(await confirmMultipleFiles(rowCount, expectedFileCount)))
+  if (expectedFileCount > 1 && !(await confirmMultipleFiles(rowCount, expectedFileCount))) {
     return [];
+  }
 
   const startTime = Date.now();
   const paths: string[] = [];
@@ -91,11 +92,12 @@ async function downloadFiles(
     // Events that arrive after the count can add a file.
     const fileCount = Math.max(expectedFileCount, fileNumber);
     const onProgress = (byteCount: number): void => {
-      if (!signal.aborted)
+      if (!signal.aborted) {
         useLogExportStore.setState({
           status: 'running',
           progress: { fileNumber, fileCount, byteCount },
         });
+      }
     };
     onProgress(0);
     const fileName = createFileName(

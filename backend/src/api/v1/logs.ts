@@ -28,9 +28,12 @@ function sendExport<Row>(
   response: Response,
   exportRequest: ExportRequest<Row>,
 ): Promise<void> {
-  return exportLog(context, exportRequest, ({ rowCount, nextCursor }) => {
-    if (nextCursor) response.setHeader(NEXT_CURSOR_HEADER, nextCursor);
-    return response.setHeader(ROW_COUNT_HEADER, rowCount).type('csv');
+  return exportLog(context, exportRequest, {
+    output: response,
+    onStart({ rowCount, nextCursor }) {
+      response.type('csv').setHeader(ROW_COUNT_HEADER, rowCount);
+      if (nextCursor) response.setHeader(NEXT_CURSOR_HEADER, nextCursor);
+    },
   });
 }
 

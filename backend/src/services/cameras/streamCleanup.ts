@@ -32,8 +32,9 @@ async function closeStream(
 
 /** Does not await the controllers, so that an unresponsive one cannot delay the others. */
 function closeStreams(context: AppContext, streams: CameraStream[]): void {
-  for (const stream of streams)
+  for (const stream of streams) {
     context.backgroundTasks.trackTask('closeStream', closeStream(context, stream));
+  }
 }
 
 export async function closeUnauthorizedStreams(context: AppContext): Promise<void> {

@@ -49,8 +49,9 @@ function buildRangeCondition(
   const conditions = Object.entries(columnValues).map(
     ([column, value]) => `${column} = ${pg.escapeLiteral(value)}`,
   );
-  if (from)
+  if (from) {
     conditions.push(`at >= ${buildDayStartSql(`date ${pg.escapeLiteral(from)}`, timezone)}`);
+  }
   if (to) conditions.push(`at < ${buildDayStartSql(`date ${pg.escapeLiteral(to)} + 1`, timezone)}`);
   return conditions.join(' AND ');
 }

@@ -45,7 +45,7 @@ it('describes a wrong keypad code in plain words', async () => {
   await openLogs();
 
   expect(await screen.findByText('Unknown code')).toBeOnTheScreen();
-  expect(screen.getByText('Front door, Riverside · PIN')).toBeOnTheScreen();
+  expect(screen.getByText('PIN · Front door, Riverside')).toBeOnTheScreen();
   expect(screen.queryByText(/denied_scope/)).toBeNull();
 });
 

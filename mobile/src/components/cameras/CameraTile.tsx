@@ -18,8 +18,9 @@ interface Props {
 function CameraStill({ camera, isRefreshing }: Props): ReactNode {
   const stills = useCameraStills(camera.id, isRefreshing);
   if (!stills) return <PicturePlaceholder message="Connecting…" />;
-  if (stills.length === 0)
+  if (stills.length === 0) {
     return <PicturePlaceholder icon="image-off-outline" message="No picture" />;
+  }
   return stills.map(({ uri }) => (
     <Image
       key={uri}

@@ -18,8 +18,9 @@ function StreamPlayer({ cameraId, objectFit, onRetry }: Props & { onRetry(): voi
   useEffect(() => openCameraStream(cameraId, setStreamState), [cameraId]);
   const { VideoView } = getServices().views;
 
-  if (errorMessage !== null)
+  if (errorMessage !== null) {
     return <PicturePlaceholder icon="video-off-outline" message={errorMessage} onRetry={onRetry} />;
+  }
   if (streamUrl === null || !hasVideo) return <PicturePlaceholder message="Connecting…" />;
   return (
     <>
@@ -37,8 +38,9 @@ export function LiveVideo(props: Props): ReactNode {
   const isScreenVisible = useIsScreenVisible();
   const { isConnected, networkType } = useConnectivityStore();
 
-  if (!isConnected)
+  if (!isConnected) {
     return <PicturePlaceholder icon="wifi-off" message="Live video needs a connection." />;
+  }
   if (!isScreenVisible) return null;
   // A new key closes the stream and opens another.
   return (

@@ -30,7 +30,7 @@ export function AccessEventRow({ row }: { row: AccessEvent }): ReactNode {
         row={row}
         leading={<IconTile icon={METHOD_ICONS[row.method]} tone={tone} />}
         title={row.userName ?? 'Unknown code'}
-        caption={`${row.entranceName}, ${row.siteName} · ${ACCESS_METHOD_LABELS[row.method]}`}
+        caption={`${ACCESS_METHOD_LABELS[row.method]} · ${row.entranceName}, ${row.siteName}`}
         badge={{ label: ACCESS_RESULT_LABELS[row.result], tone }}
       />
     </Card>

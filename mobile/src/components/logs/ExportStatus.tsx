@@ -22,7 +22,7 @@ export function ExportStatus({
   state: Exclude<LogExportState, { status: 'idle' }>;
 }): ReactNode {
   const { colors } = useTheme();
-  if (state.status === 'failed')
+  if (state.status === 'failed') {
     return (
       <Banner
         tone="error"
@@ -30,6 +30,7 @@ export function ExportStatus({
         action={{ label: 'Retry', onPress: state.retryExport }}
       />
     );
+  }
   return (
     <Card>
       <ListItem

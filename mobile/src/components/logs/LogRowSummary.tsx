@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  time: { flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
 });
