@@ -82,6 +82,13 @@ export function PeopleScreen(): ReactNode {
               onPress={() => navigation.navigate('OrganisationForm')}
             />
           )}
+          {hasPermission(role, 'people:import') && (
+            <IconButton
+              icon="file-import-outline"
+              label="Import people"
+              onPress={() => navigation.navigate('PeopleImport')}
+            />
+          )}
           <IconButton icon="plus" variant="filled" {...addAction} />
         </>
       }

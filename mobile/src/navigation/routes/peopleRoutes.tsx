@@ -1,5 +1,6 @@
 import { GuestInviteFormScreen } from '../../screens/GuestInviteFormScreen';
 import { OrganisationFormScreen } from '../../screens/OrganisationFormScreen';
+import { PeopleImportScreen } from '../../screens/PeopleImportScreen';
 import { PersonFormScreen } from '../../screens/PersonFormScreen';
 import { PinFormScreen } from '../../screens/PinFormScreen';
 import { VisitorPinFormScreen } from '../../screens/VisitorPinFormScreen';
@@ -8,6 +9,7 @@ import { Stack } from '../stack';
 
 export type PeopleParamList = {
   PersonForm: { personId: string } | undefined;
+  PeopleImport: undefined;
   PinForm: undefined;
   GuestInviteForm: { inviteId: string } | undefined;
   VisitorPins: undefined;
@@ -18,6 +20,7 @@ export type PeopleParamList = {
 export const peopleRoutes = (
   <>
     <Stack.Screen name="PersonForm" component={PersonFormScreen} />
+    <Stack.Screen name="PeopleImport" component={PeopleImportScreen} />
     <Stack.Screen name="PinForm" component={PinFormScreen} />
     <Stack.Screen name="GuestInviteForm" component={GuestInviteFormScreen} />
     <Stack.Screen name="VisitorPins" component={VisitorPinsScreen} />
