@@ -3,7 +3,10 @@ import { callParamsSchema } from './calls';
 import { idSchema } from './common';
 import type { EndpointTable } from './endpoint';
 
-export const sdpSchema = z.string().min(1).max(32_000);
+// SDP is UTF-8 without NUL. With the u flag, the range matches only unpaired surrogates.
+const sdpTextSchema = z.string().regex(/^[^\0\ud800-\udfff]*$/u, 'must be text without NUL');
+
+export const sdpSchema = sdpTextSchema.min(1).max(32_000);
 
 export const iceServerSchema = z.object({
   urls: z.array(z.string()),
@@ -13,8 +16,8 @@ export const iceServerSchema = z.object({
 export type IceServer = z.output<typeof iceServerSchema>;
 
 export const iceCandidateSchema = z.object({
-  candidate: z.string().max(1000),
-  sdpMid: z.string().max(100).nullable(),
+  candidate: sdpTextSchema.max(1000),
+  sdpMid: sdpTextSchema.max(100).nullable(),
   sdpMLineIndex: z.int().min(0).max(100).nullable(),
 });
 export type IceCandidate = z.output<typeof iceCandidateSchema>;
