@@ -3,6 +3,7 @@ import type { AppConfig } from '../../mobile/src/services/device';
 import type { KeyValueStorage } from '../../mobile/src/services/storage';
 import { FakePushGateway, FakeSystemCallUi } from './calling';
 import { FakeConnectivity, FakeHaptics, FakeLocationProvider, FakeSharing } from './device';
+import { FakeWatch } from './FakeWatch';
 import { FakeFileStorage } from './files';
 import { FakeBiometrics, FakePasskeys, FakePermissions } from './security';
 import { FakeImageCache, FakeKeyValueStorage, FakeTokenStorage } from './storage';
@@ -25,6 +26,7 @@ export class FakeServices implements Services {
   readonly pushGateway = new FakePushGateway();
   readonly systemCallUi = new FakeSystemCallUi();
   readonly webRtc = new FakeWebRtc();
+  readonly watch = new FakeWatch();
   readonly views = fakeViews;
 
   constructor(

@@ -1,12 +1,15 @@
-/** Derives every Android and iOS icon from assets/icon.svg. */
+/** Derives every phone and watch icon from assets/icon.svg. */
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import sharp from 'sharp';
 
 const MOBILE_DIRECTORY = path.join(import.meta.dirname, '..');
-const DRAWABLE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'android/app/src/main/res/drawable');
-const ASSET_CATALOG = path.join(MOBILE_DIRECTORY, 'ios/Foyer/Images.xcassets');
+const DRAWABLE_DIRECTORIES = ['app', 'wear'].map((moduleName) =>
+  path.join(MOBILE_DIRECTORY, `android/${moduleName}/src/main/res/drawable`),
+);
+const PHONE_CATALOG = path.join(MOBILE_DIRECTORY, 'ios/Foyer/Images.xcassets');
+const WATCH_CATALOG = path.join(MOBILE_DIRECTORY, 'ios/FoyerWatch/Assets.xcassets');
 
 // Side lengths of centred squares, in the units of icon.svg's viewBox.
 const CANVAS_SIZE = 108;
@@ -34,7 +37,8 @@ async function writeDrawable(name: string, sizeDp: number, cropSize: number): Pr
     </group>
 </vector>
 `;
-  await writeFile(path.join(DRAWABLE_DIRECTORY, `${name}.xml`), xml);
+  for (const directory of DRAWABLE_DIRECTORIES)
+    await writeFile(path.join(directory, `${name}.xml`), xml);
 }
 
 function renderGlyph(sizePx: number, cropSize: number): ReturnType<typeof sharp> {
@@ -47,11 +51,10 @@ function renderGlyph(sizePx: number, cropSize: number): ReturnType<typeof sharp>
 }
 
 async function writeImageSet(
-  name: string,
+  directory: string,
   image: ReturnType<typeof sharp>,
   attributes: Record<string, string>,
 ): Promise<void> {
-  const directory = path.join(ASSET_CATALOG, name);
   const contents = {
     images: [{ filename: 'image.png', idiom: 'universal', ...attributes }],
     info: { author: 'xcode', version: 1 },
@@ -66,6 +69,17 @@ await writeDrawable('ic_notification', 24, GLYPH_SIZE);
 
 // The App Store rejects an icon with an alpha channel.
 const appIcon = renderGlyph(1024, APP_ICON_SIZE).flatten({ background: svg.rect.fill });
-await writeImageSet('AppIcon.appiconset', appIcon, { platform: 'ios', size: '1024x1024' });
-await writeImageSet('LaunchIcon.imageset', renderGlyph(360, GLYPH_SIZE), { scale: '3x' });
-await writeImageSet('CallIcon.imageset', renderGlyph(120, GLYPH_SIZE), { scale: '3x' });
+await writeImageSet(`${PHONE_CATALOG}/AppIcon.appiconset`, appIcon, {
+  platform: 'ios',
+  size: '1024x1024',
+});
+await writeImageSet(`${WATCH_CATALOG}/AppIcon.appiconset`, appIcon, {
+  platform: 'watchos',
+  size: '1024x1024',
+});
+await writeImageSet(`${PHONE_CATALOG}/LaunchIcon.imageset`, renderGlyph(360, GLYPH_SIZE), {
+  scale: '3x',
+});
+await writeImageSet(`${PHONE_CATALOG}/CallIcon.imageset`, renderGlyph(120, GLYPH_SIZE), {
+  scale: '3x',
+});

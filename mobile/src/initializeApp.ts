@@ -9,6 +9,7 @@ import { refreshQueries } from './store/query/queryStore';
 import { onSessionStatus, restoreSession } from './store/sessionStore';
 import { restoreThemeMode } from './store/themeStore';
 import { clearUnlockRequests } from './store/unlockRequests';
+import { observeWatch } from './store/watch/observeWatch';
 import { logError } from './utils/errors';
 import { combineSubscriptions } from './utils/subscriptions';
 
@@ -28,6 +29,7 @@ export function initializeApp(services: Services): Unsubscribe {
     observeConnectivity(),
     observeAppState(),
     observeCalls(),
+    observeWatch(),
     onSocketConnect(() => refreshQueries()),
     onServerEvent('access:changed', () => refreshQueries()),
     onSessionStatus('signedOut', clearUnlockRequests),

@@ -30,6 +30,7 @@ describe.each([
 it.each([
   ['react-native-callkeep', 'ios'],
   ['react-native-voip-push-notification', 'ios'],
+  ['react-native-watch-connectivity', 'ios'],
   ['react-native-incall-manager', 'android'],
   ['react-native-vision-camera-barcode-scanner', 'android'],
 ])('links %s only on %s', (packageName, expectedPlatform) => {

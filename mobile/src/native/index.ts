@@ -14,6 +14,7 @@ import { passkeys } from './passkeys';
 import {
   createPushGateway,
   createSystemCallUi,
+  createWatch,
   DateTimePicker,
   permissions,
   QrScanner,
@@ -43,6 +44,7 @@ export function createNativeServices(settings: NativeConfig = Config): Services 
     permissions,
     pushGateway: createPushGateway(callEvents, config.apiUrl),
     systemCallUi: createSystemCallUi(callEvents),
+    watch: createWatch(),
     webRtc: { createPeer: (options) => new NativePeer(options) },
     views: { VideoView, QrScanner, DateTimePicker },
   };

@@ -19,6 +19,7 @@ import type { CallEvents } from './CallEvents';
 const INCOMING_CALLS_CHANNEL_ID = 'incoming-calls';
 const MISSED_CALLS_CHANNEL_ID = 'missed-calls';
 
+const WATCH_ALERT_CATEGORY_ID = 'watch-alert';
 const CALL_ACTIVITY = 'app.foyer.call.CallActivity';
 const ANDROID_BRANDING = { smallIcon: 'ic_notification', color: lightTheme.colors.primary };
 
@@ -65,6 +66,26 @@ export async function displayIncomingCall(
 
 export function cancelIncomingCall(callId: string): Promise<void> {
   return notifee.cancelDisplayedNotification(`incoming-${callId}`);
+}
+
+/**
+ * iOS only. A foreground action runs on the device where it is tapped, so the watch app sends it as
+ * a command and shows the result. On the iPhone it only opens the call screen.
+ */
+export async function displayWatchAlert({ callId, entranceName }: CallSummary): Promise<void> {
+  // The watch's Double Tap gesture invokes the first action, which must not open a door.
+  const actions = [
+    { id: 'declineCall', title: 'Decline', foreground: true },
+    { id: 'unlockCall', title: 'Unlock', foreground: true },
+  ];
+  await notifee.setNotificationCategories([{ id: WATCH_ALERT_CATEGORY_ID, actions }]);
+  await notifee.displayNotification({
+    id: `incoming-${callId}`,
+    title: entranceName,
+    body: 'Incoming call',
+    data: { type: 'incomingCall', callId },
+    ios: { categoryId: WATCH_ALERT_CATEGORY_ID, sound: 'default' },
+  });
 }
 
 export async function showMissedCall({ callId, entranceName }: CallSummary): Promise<void> {

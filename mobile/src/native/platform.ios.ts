@@ -3,3 +3,4 @@ export { permissions } from './ios/permissions';
 export { createPushGateway } from './ios/pushGateway';
 export { QrScanner } from './ios/QrScanner';
 export { createSystemCallUi } from './ios/systemCallUi';
+export { createWatch } from './ios/watch';

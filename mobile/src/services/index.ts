@@ -4,6 +4,7 @@ import type { Permissions } from './permissions';
 import type { Biometrics, Passkeys, TokenStorage } from './security';
 import type { FileStorage, ImageCache, KeyValueStorage } from './storage';
 import type { NativeViews } from './views';
+import type { Watch } from './watch';
 import type { WebRtc } from './webRtc';
 
 /** Everything that reaches the phone's hardware or OS. The entry point supplies it. */
@@ -22,6 +23,7 @@ export interface Services {
   permissions: Permissions;
   pushGateway: PushGateway;
   systemCallUi: SystemCallUi;
+  watch: Watch;
   webRtc: WebRtc;
   views: NativeViews;
 }

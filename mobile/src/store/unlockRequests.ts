@@ -1,5 +1,6 @@
 import type { Entrance } from '@foyer/contract/entrances';
 import type { Location } from '@foyer/contract/location';
+import { MAX_REQUEST_AGE_MS } from '@foyer/contract/timing';
 import type { UnlockAttempt } from '@foyer/contract/unlock';
 import { ApiError, createConnectionError } from '../api/ApiError';
 import { getServices } from '../services';
@@ -63,17 +64,28 @@ async function getUnlockLocation(
   return result.location;
 }
 
+/** A negative age means that the phone's clock was set back, which leaves the real age unknown. */
+export function assertTapIsRecent(tapTime: number): void {
+  const ageMs = Date.now() - tapTime;
+  if (ageMs < 0 || ageMs > MAX_REQUEST_AGE_MS)
+    throw new ApiError('request_expired', 'That took too long to reach the door. Try again.');
+}
+
 /**
  * Prepares an attempt for the app, a call or the watch, and passes it to `sendAttempt`. Its
  * `requestId` is reused for a repeated tap, and for a retry while the result is unknown.
+ *
+ * With `watchTapTime` it shows no permission prompt, and dates the attempt from that tap, so that
+ * the backend's age limit also covers the transfer from the watch and every wait on the phone.
  */
 export async function requestUnlock(
   entrance: UnlockableEntrance,
   sendAttempt: (attempt: UnlockAttempt) => Promise<unknown>,
-  { canPrompt } = { canPrompt: true },
+  watchTapTime?: number,
 ): Promise<void> {
   if (!useConnectivityStore.getState().isConnected) throw createConnectionError();
   const tapTime = Date.now();
+  const canPrompt = watchTapTime === undefined;
   const location = entrance.requireNearby
     ? await getUnlockLocation(entrance, canPrompt)
     : undefined;
@@ -84,13 +96,13 @@ export async function requestUnlock(
       'Finding your location took too long. Try again.',
     );
 
+  const attemptTime = watchTapTime ?? Date.now();
+  assertTapIsRecent(attemptTime);
+  const sentAt = new Date(getServerTime() - (Date.now() - attemptTime)).toISOString();
+
   const request = getOrCreateRequest(entrance.id, tapTime);
   try {
-    await sendAttempt({
-      requestId: request.requestId,
-      location,
-      sentAt: new Date(getServerTime()).toISOString(),
-    });
+    await sendAttempt({ requestId: request.requestId, location, sentAt });
     request.isGranted = true;
   } catch (error) {
     if (error instanceof ApiError && error.code.startsWith('denied_'))

@@ -18,6 +18,8 @@ function loadTarget(target) {
   return {
     name: target.props.name,
     buildSettings,
+    buildPhases: target.props.buildPhases.map((buildPhase) => buildPhase.props),
+    dependencyNames: target.props.dependencies.map(({ props }) => props.target.props.name),
     infoPlist: readPlist(`ios/${buildSettings.INFOPLIST_FILE}`),
     sourceFiles: listPhaseFiles(target.getSourcesBuildPhase()),
     resourceFiles: listPhaseFiles(target.getResourcesBuildPhase()),
@@ -28,3 +30,4 @@ const project = XcodeProject.open(resolvePath('ios/Foyer.xcodeproj/project.pbxpr
 
 export const xcodeTargets = project.rootObject.props.targets.map(loadTarget);
 export const phoneTarget = xcodeTargets.find(({ name }) => name === 'Foyer');
+export const watchTarget = xcodeTargets.find(({ name }) => name === 'FoyerWatch');

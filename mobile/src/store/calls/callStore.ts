@@ -59,7 +59,7 @@ export function setCallScreenMinimized(isMinimized: boolean): void {
   useCallStore.setState({ isMinimized });
 }
 
-function selectRingingCalls({ calls }: CallState): Call[] {
+export function selectRingingCalls({ calls }: CallState): Call[] {
   return calls.filter(({ phase }) => phase === 'ringing').map(({ call }) => call);
 }
 

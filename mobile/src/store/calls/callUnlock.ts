@@ -35,21 +35,25 @@ export async function markDoorOpen(callId: string): Promise<void> {
   await Promise.all([sendEndRequest(callId, true), finishCall(callId, 'local')]);
 }
 
-function sendUnlock(call: Call, method: UnlockMethod): Promise<void> {
+function sendUnlock(call: Call, method: UnlockMethod, tapTime: number): Promise<void> {
   async function sendAttempt(attempt: UnlockAttempt): Promise<void> {
     // A watch message can launch the app. `attempt.sentAt` precedes the wait, and so includes it.
     if (method === 'watch') await waitForSocket();
     await sendSocketRequest('call:unlock', { ...attempt, callId: call.id, method });
   }
   // Requests are keyed by `call.id`, so that no `requestId` from Home or another call is reused.
-  return requestUnlock(call, sendAttempt, { canPrompt: method === 'call' });
+  return requestUnlock(call, sendAttempt, method === 'watch' ? tapTime : undefined);
 }
 
 /** Needs no screen and opens no media. A failure is shown on the call screen, and also thrown. */
-export async function unlockCall(callId: string, method: UnlockMethod): Promise<void> {
+export async function unlockCall(
+  callId: string,
+  method: UnlockMethod,
+  tapTime = Date.now(),
+): Promise<void> {
   updateCall(callId, { unlockStatus: 'pending', error: null });
   try {
-    await sendUnlock(await resolveCall(callId), method);
+    await sendUnlock(await resolveCall(callId), method, tapTime);
   } catch (error) {
     updateCall(callId, { unlockStatus: 'idle' });
     await handleRequestError(callId, error);

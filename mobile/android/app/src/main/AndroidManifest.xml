@@ -84,6 +84,13 @@
 
         <service android:name=".JsTaskService" android:exported="false" />
 
+        <service android:name=".watch.WatchRequestService" android:exported="true">
+            <intent-filter>
+                <action android:name="com.google.android.gms.wearable.REQUEST_RECEIVED" />
+                <data android:host="*" android:path="/foyer/request" android:scheme="wear" />
+            </intent-filter>
+        </service>
+
         <receiver android:name=".push.BootReceiver" android:exported="false">
             <intent-filter>
                 <action android:name="android.intent.action.BOOT_COMPLETED" />

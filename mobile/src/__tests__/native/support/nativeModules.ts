@@ -5,6 +5,7 @@ import { createEmitterMethods, createHeadlessTaskModule } from './nativeEvents';
 import { createNotifeeModule } from './notifeeModule';
 import { createAsyncStorageModule, createKeychainModule } from './storageModules';
 import { createVoipPushModule } from './voipPushModule';
+import { createWatchConnectivityModule } from './watchConnectivityModule';
 import { createWebRtcModule } from './webRtcModule';
 
 // Import this module first. It fakes the native modules, so each library's JavaScript is real.
@@ -56,6 +57,7 @@ function createAndroidModules() {
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
     PushServiceAndroid: createMethods('getPushToken', 'startService', 'stopService'),
+    WatchAndroid: createMethods('putState', 'sendResponse'),
     CallSupportAndroid: {
       ...createMethods(
         'startKeepAliveTask',
@@ -76,6 +78,7 @@ function createIosModules() {
   return {
     RNCallKeep: createCallKeepModule(),
     RNVoipPushNotificationManager: createVoipPushModule(),
+    WatchConnectivity: createWatchConnectivityModule(),
     CallAudioIOS: {
       ...createMethods('setAudioEnabled', 'setSpeakerEnabled'),
       listOutputPortTypes: jest.fn().mockResolvedValue(['Receiver']),
@@ -124,7 +127,11 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  for (const module of [native.RNCallKeep, native.RNVoipPushNotificationManager]) {
+  for (const module of [
+    native.RNCallKeep,
+    native.RNVoipPushNotificationManager,
+    native.WatchConnectivity,
+  ]) {
     for (const [eventName] of module?.addListener.mock.calls ?? [])
       DeviceEventEmitter.removeAllListeners(eventName);
   }

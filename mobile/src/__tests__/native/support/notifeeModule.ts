@@ -21,6 +21,7 @@ export function createNotifeeModule() {
     cancelDisplayedNotification: async (id) => notifications.delete(id),
     cancelAllNotificationsWithIds: async (ids) => ids.forEach((id) => notifications.delete(id)),
     cancelDisplayedNotifications: async () => notifications.clear(),
+    setNotificationCategories: jest.fn().mockResolvedValue(null),
     getInitialNotification: jest.fn().mockResolvedValue(null),
     requestPermission: jest.fn().mockResolvedValue({ authorizationStatus: 1 }),
     getNotificationSettings: jest.fn().mockResolvedValue({ authorizationStatus: 1 }),

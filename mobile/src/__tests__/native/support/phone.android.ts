@@ -49,3 +49,11 @@ export async function answerBeforeLaunch({ callId }: PushMessage) {
 export function isCallAudioActive() {
   return native.InCallManager.start.mock.calls.length > native.InCallManager.stop.mock.calls.length;
 }
+
+/** Does what WatchRequestService.kt does with a request, and returns the response. */
+export async function sendWatchRequest(request: object) {
+  const payload = JSON.stringify({ requestId: 'request-1', requestJson: JSON.stringify(request) });
+  launchProductionApp();
+  await runHeadlessTask('WatchRequest', { payload });
+  return JSON.parse(native.WatchAndroid.sendResponse.mock.lastCall[1]);
+}

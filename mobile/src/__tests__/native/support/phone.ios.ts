@@ -57,3 +57,10 @@ export async function answerBeforeLaunch(message: PushMessage) {
 export function isCallAudioActive() {
   return native.CallAudioIOS.setAudioEnabled.mock.lastCall[0];
 }
+
+/** The request that launches the app reaches the native module before JavaScript has a listener. */
+export async function sendWatchRequest(request: object) {
+  const envelope = native.WatchConnectivity.receiveMessage({ json: JSON.stringify(request) });
+  launchProductionApp();
+  return JSON.parse((await envelope).json);
+}

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#7C3AED</color>
+</resources>
