@@ -1,11 +1,12 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../mobile/App';
 import { initializeApp } from '../../mobile/src/initializeApp';
 import { isSignedIn, restoreSession } from '../../mobile/src/store/sessionStore';
 import { signInWithPasskey } from '../../mobile/src/store/signInActions';
+import { loadIconFont } from './loadIconFont';
 import { LockScreen } from './LockScreen';
 import { pushArrivals } from './services/browserCalling';
+import { watchRequestArrivals } from './services/BrowserWatch';
 import { createPreviewServices, type PreviewServices } from './services/createPreviewServices';
 
 const CLOSED_APP_HASH = '#closed';
@@ -42,12 +43,13 @@ function closeApp(): void {
   location.reload();
 }
 
-document.fonts.add(await new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`).load());
+await loadIconFont();
 
 window.isAppRunning = false;
 window.closeApp = closeApp;
 window.previewServices = createPreviewServices(loginEmail ?? 'new-phone');
 pushArrivals.addListener(startAppProcess);
+watchRequestArrivals.addListener(startAppProcess);
 
 if (location.hash === CLOSED_APP_HASH) root.render(<LockScreen onOpenApp={openApp} />);
 else await openApp();

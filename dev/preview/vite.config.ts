@@ -12,6 +12,6 @@ export default defineConfig(({ mode }) => ({
   build: {
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: { input: ['index.html', 'phone.html'] },
+    rolldownOptions: { input: ['index.html', 'phone.html', 'watch.html'] },
   },
 }));

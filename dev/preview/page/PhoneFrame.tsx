@@ -26,12 +26,16 @@ function formatLogin({ name, role, unitName }: SamplePerson): string {
 interface Props {
   title: string;
   initialEmail: string;
+  hasWatch?: boolean;
 }
 
-export function PhoneFrame({ title, initialEmail }: Props): ReactNode {
+export function PhoneFrame({ title, initialEmail, hasWatch }: Props): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [email, setEmail] = useState(initialEmail);
   const [locationName, setLocationName] = useState<LocationName>('At the door');
+  // Prevents the watch from also reaching a phone with the same login in another frame or tab.
+  const [pairingId] = useState(() => crypto.randomUUID());
+  const query = new URLSearchParams(email ? { login: email, pairingId } : { pairingId });
 
   // The frame creates new services each time it loads, so the location is applied repeatedly.
   useEffect(() => {
@@ -43,48 +47,47 @@ export function PhoneFrame({ title, initialEmail }: Props): ReactNode {
   }, [locationName]);
 
   return (
-    <section className="column phone" aria-label={title}>
-      <select
-        aria-label="Test login"
-        value={email}
-        onChange={(event) => setEmail(event.target.value)}
-      >
-        {Object.values(TEST_LOGINS).map((login) => (
-          <option key={login.email} value={login.email}>
-            {formatLogin(login)}
-          </option>
-        ))}
-        <option value="">New phone (sign in yourself, as hannah@example.com)</option>
-      </select>
-      <iframe
-        ref={frameRef}
-        title={title}
-        src={email ? `/phone.html?login=${email}` : '/phone.html'}
-      />
-      <div className="row" key={email}>
+    <>
+      <section className="column phone" aria-label={title}>
         <select
-          aria-label="Location"
-          value={locationName}
-          onChange={(event) => setLocationName(event.target.value as LocationName)}
+          aria-label="Test login"
+          value={email}
+          onChange={(event) => setEmail(event.target.value)}
         >
-          {Object.keys(LOCATIONS).map((name) => (
-            <option key={name}>{name}</option>
+          {Object.values(TEST_LOGINS).map((login) => (
+            <option key={login.email} value={login.email}>
+              {formatLogin(login)}
+            </option>
           ))}
+          <option value="">New phone (sign in yourself, as hannah@example.com)</option>
         </select>
-        <select
-          aria-label="Network"
-          onChange={(event) =>
-            frameRef.current?.contentWindow?.previewServices.connectivity.setNetworkType(
-              event.target.value as 'wifi' | 'cellular' | 'none',
-            )
-          }
-        >
-          <option value="wifi">Wi-Fi</option>
-          <option value="cellular">Mobile data</option>
-          <option value="none">No network</option>
-        </select>
-        <button onClick={() => frameRef.current?.contentWindow?.closeApp()}>Close app</button>
-      </div>
-    </section>
+        <iframe ref={frameRef} title={title} src={`/phone.html?${query}`} />
+        <div className="row" key={email}>
+          <select
+            aria-label="Location"
+            value={locationName}
+            onChange={(event) => setLocationName(event.target.value as LocationName)}
+          >
+            {Object.keys(LOCATIONS).map((name) => (
+              <option key={name}>{name}</option>
+            ))}
+          </select>
+          <select
+            aria-label="Network"
+            onChange={(event) =>
+              frameRef.current?.contentWindow?.previewServices.connectivity.setNetworkType(
+                event.target.value as 'wifi' | 'cellular' | 'none',
+              )
+            }
+          >
+            <option value="wifi">Wi-Fi</option>
+            <option value="cellular">Mobile data</option>
+            <option value="none">No network</option>
+          </select>
+          <button onClick={() => frameRef.current?.contentWindow?.closeApp()}>Close app</button>
+        </div>
+      </section>
+      {hasWatch && <iframe className="watch" title="Watch" src={`/watch.html?${query}`} />}
+    </>
   );
 }

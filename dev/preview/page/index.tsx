@@ -23,7 +23,7 @@ function DevPage(): ReactNode {
   const [hasSecondPhone, setHasSecondPhone] = useState(false);
   return (
     <main>
-      <PhoneFrame title="Phone" initialEmail={TEST_LOGINS.resident.email} />
+      <PhoneFrame title="Phone" initialEmail={TEST_LOGINS.resident.email} hasWatch />
       {hasSecondPhone && (
         <PhoneFrame title="Second phone" initialEmail={TEST_LOGINS.flatmate.email} />
       )}

@@ -107,6 +107,12 @@ summary {
   border-radius: 36px;
   background: var(--surface);
 }
+.watch {
+  width: 246px;
+  height: 392px;
+  margin: 44px -10px 0;
+  border: 0;
+}
 .display {
   padding: 10px 12px;
   border-radius: 12px;

@@ -6,10 +6,14 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileServices } from './browserFiles';
 import { BrowserQrScanner } from './BrowserQrScanner';
 import { createBrowserStorage } from './browserStorage';
+import { BrowserWatch } from './BrowserWatch';
 import { BrowserVideoView, browserWebRtc } from './browserWebRtc';
 
 export type PreviewServices = Services &
-  Pick<FakeServices, 'connectivity' | 'location' | 'haptics' | 'biometrics' | 'permissions'>;
+  Pick<
+    FakeServices,
+    'connectivity' | 'location' | 'haptics' | 'biometrics' | 'permissions' | 'watch'
+  >;
 
 /** The in-memory fakes, with a browser implementation wherever a person can try the real effect. */
 export function createPreviewServices(phoneId: string): PreviewServices {
@@ -20,6 +24,7 @@ export function createPreviewServices(phoneId: string): PreviewServices {
     ...createBrowserFileServices(),
     passkeys: createDevPasskeys(location.origin),
     webRtc: browserWebRtc,
+    watch: new BrowserWatch(),
     views: {
       VideoView: BrowserVideoView,
       QrScanner: BrowserQrScanner,
