@@ -1,5 +1,5 @@
 import type { Page } from '@foyer/contract/common';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ValidationError } from './errors';
 
 // PostgreSQL text cannot contain NUL, so no sort key does.
@@ -14,7 +14,8 @@ export function decodeCursor<Schema extends z.ZodType>(
   const result = sortKeySchema.safeParse(
     Buffer.from(cursor, 'base64url').toString().split(SEPARATOR),
   );
-  if (!result.success) {
+  // Buffer.from skips the characters that are not base64url.
+  if (!result.success || !z.regexes.base64url.test(cursor)) {
     throw new ValidationError({ field: 'cursor', message: 'Refresh the list and try again.' });
   }
   return result.data;
