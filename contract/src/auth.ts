@@ -14,7 +14,12 @@ export type PasskeyOptions = z.output<typeof passkeyOptionsSchema>;
 /** A WebAuthn credential in its JSON form. The backend's WebAuthn library validates the rest. */
 export const passkeyCredentialSchema = z.looseObject({
   id: z.base64url().max(1400),
-  response: z.looseObject({ clientDataJSON: z.string() }),
+  response: z.looseObject({
+    clientDataJSON: z
+      .string()
+      .max(10_000)
+      .regex(/^[\w+/=-]*$/),
+  }),
 });
 export type PasskeyCredential = z.output<typeof passkeyCredentialSchema>;
 

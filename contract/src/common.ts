@@ -42,7 +42,7 @@ export const dateTimeSchema = z.iso
   );
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(1000).optional(),
+  cursor: z.base64url().max(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;

@@ -46,10 +46,7 @@ export const entranceEndpoints = {
     method: 'get',
     path: '/entrances',
     summary: "List the user's entrances, favourites first",
-    query: pageQuerySchema.extend({
-      orgId: idSchema.optional(),
-      siteId: idSchema.optional(),
-    }),
+    query: pageQuerySchema,
     response: createPageSchema(entranceSchema),
   },
   getEntrance: {

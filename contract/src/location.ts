@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const EARTH_RADIUS_M = 6_371_008.8;
+const MAX_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
 
 export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
 export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
@@ -8,7 +9,7 @@ export const longitudeSchema = z.number('Enter a longitude from -180 to 180').mi
 export const locationSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
-  accuracyM: z.number().min(0),
+  accuracyM: z.number().min(0).max(MAX_DISTANCE_M),
 });
 export type Location = z.output<typeof locationSchema>;
 export type Coordinates = Pick<Location, 'lat' | 'lng'>;

@@ -55,7 +55,7 @@ function serializeEntrance({
 export async function listEntrances(
   context: AppContext,
   { userId }: Auth,
-  query: PageQuery & { orgId?: string; siteId?: string },
+  query: PageQuery,
 ): Promise<Page<Entrance>> {
   const [position, name, id] = decodeCursor(sortKeySchema, query.cursor) ?? [null, null, null];
   const sortKey = `coalesce(f.position, ${NON_FAVOURITE_POSITION}), lower(e.name), e.id`;
@@ -63,13 +63,10 @@ export async function listEntrances(
     context,
     `${ENTRANCES_SQL}
      WHERE a.entrance_id IS NOT NULL
-       AND ($orgId::uuid IS NULL OR s.org_id = $orgId) AND ($siteId::uuid IS NULL OR s.id = $siteId)
        AND ($id::uuid IS NULL OR (${sortKey}) > ($position, lower($name), $id))
      ORDER BY ${sortKey} LIMIT $limit`,
     {
       userId,
-      orgId: query.orgId ?? null,
-      siteId: query.siteId ?? null,
       position,
       name,
       id,

@@ -1,4 +1,5 @@
 import type { Page } from '@foyer/contract/common';
+import { serialSchema } from '@foyer/contract/controllerLabel';
 import type { Controller as ControllerBody } from '@foyer/contract/devices';
 import type { Permission } from '@foyer/contract/roles';
 import type { SitePageQuery } from '@foyer/contract/sites';
@@ -24,7 +25,7 @@ const CONTROLLERS_SQL = `
   FROM controllers c
   JOIN sites s ON s.id = c.site_id`;
 
-const sortKeySchema = z.tuple([z.string()]);
+const sortKeySchema = z.tuple([serialSchema]);
 
 function serializeController(row: ControllerRow): ControllerBody {
   return { ...row, lastSeen: row.lastSeen?.toISOString() ?? null };
