@@ -34,23 +34,24 @@ describe('parseDate', () => {
     );
   });
 
+  it("rejects a spreadsheet's serial number", () => {
+    expect(() => parseDate('Move-in date', '46419')).toThrow(
+      'Move-in date “46419” is a number. Format the column as a date and save the file again.',
+    );
+  });
+
   it('rejects a date that contradicts dateOrder', () => {
     expect(() => parseDate('Move-in date', '02/25/2027', 'dayFirst')).toThrow(
       'Move-in date “02/25/2027” is not a date with the day first. Write it like 2027-03-25.',
     );
   });
 
-  it.each([
-    '2027-02-29',
-    '31/04/2027',
-    '46419',
-    'Feb-27',
-    '9999-12-31',
-    'TBC',
-    '2027-01-31T23:00:00Z',
-  ])('rejects %s', (cell) => {
-    expect(() => parseDate('Move-in date', cell)).toThrow(
-      `Move-in date “${cell}” is not a date. Write it like 2027-03-25.`,
-    );
-  });
+  it.each(['2027-02-29', '31/04/2027', 'Feb-27', '9999-12-31', 'TBC', '2027-01-31T23:00:00Z'])(
+    'rejects %s',
+    (cell) => {
+      expect(() => parseDate('Move-in date', cell)).toThrow(
+        `Move-in date “${cell}” is not a date. Write it like 2027-03-25.`,
+      );
+    },
+  );
 });

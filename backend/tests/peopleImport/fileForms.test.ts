@@ -105,6 +105,11 @@ describe('accepted files', () => {
 
 describe('refused files', () => {
   it.each([
+    [
+      'a row with 16,385 cells',
+      [HEADER, ROW + ','.repeat(16_378)],
+      `Row 2 has more cells than a spreadsheet can hold. ${SAVE_ADVICE}`,
+    ],
     ['Windows-1252 text', Buffer.from(FILE, 'latin1'), ENCODING_MESSAGE],
     ['UTF-16 text', Buffer.from(`\uFEFF${FILE}`, 'utf16le'), ENCODING_MESSAGE],
     [

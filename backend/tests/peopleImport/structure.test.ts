@@ -47,6 +47,7 @@ describe('units', () => {
     ['2/1', '2/1', '21'],
     ['="007"', '007', '007'],
     ['12.0', '12', '12'],
+    ['"1,204"', '1204', '1204'],
   ])(
     'creates the vacant unit %s with the name %s and the dial code %s',
     async (cell, name, dialCode) => {
@@ -65,6 +66,14 @@ describe('units', () => {
 
     expect(await listUnits()).toEqual([{ name: 'penthouse', dialCode: '900' }]);
     expect((await findPerson(site, site.email)).unitNames).toEqual(['penthouse']);
+  });
+
+  it('creates Unit 1 beside the stored Flat 1', async () => {
+    await createUnit(site, '1');
+
+    await importFile(site, ['Name,Email,Unit,Dial code', `Ann,${site.email},Unit 1,901`]);
+
+    expect((await findPerson(site, site.email)).unitNames).toEqual(['Unit 1']);
   });
 
   it('creates no unit for a rejected row', async () => {

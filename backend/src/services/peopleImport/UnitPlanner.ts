@@ -21,9 +21,17 @@ function getUnitKey(name: string): string {
     .replace(/^0+(?=\d)/, '');
 }
 
-/** A numeric column can be exported with a decimal, as in "12.0". */
-function removeZeroDecimal(cell: string): string {
-  return cell.replace(/^(\d+)[.,]0$/, '$1');
+/** A mixed-use building can have both a shop, "Unit 1", and a home, "Flat 1". */
+function isUnitAndFlat(names: string[]): boolean {
+  return (
+    names.some((name) => /^unit/i.test(name)) &&
+    names.some((name) => /^(flat|apartment|apt)/i.test(name))
+  );
+}
+
+/** A numeric column can be exported as "12.0" or "1,204". */
+function removeNumberFormat(cell: string): string {
+  return cell.replace(/^(\d+)[.,]0$/, '$1').replace(/^(\d+),(\d{3})$/, '$1$2');
 }
 
 /** The dial code is the name without its words: "Flat 12A" gives "12A". */
@@ -57,10 +65,13 @@ export class UnitPlanner {
 
   /** `isCreated` is true only for the first row that names a missing unit. */
   resolveUnit(building: SiteRecord, cells: Cells): { unit: UnitRecord; isCreated: boolean } {
-    const name = parseCell('Unit', removeZeroDecimal(cells.unit), nameSchema);
+    const name = parseCell('Unit', removeNumberFormat(cells.unit), nameSchema);
     const dialCode =
-      cells.dialCode && parseCell('Dial code', removeZeroDecimal(cells.dialCode), dialCodeSchema);
-    const [unit, otherUnit] = preferExactName(this.getIndex(building.id).listMatches(name), name);
+      cells.dialCode && parseCell('Dial code', removeNumberFormat(cells.dialCode), dialCodeSchema);
+    const matches = this.getIndex(building.id)
+      .listMatches(name)
+      .filter((match) => !isUnitAndFlat([match.name, name]));
+    const [unit, otherUnit] = preferExactName(matches, name);
     if (!unit) return { unit: this.planUnit(building, name, dialCode), isCreated: true };
     if (otherUnit) {
       throw new RowError(

@@ -29,6 +29,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const BLANK_ROW_PATTERN = /^[,;\t| ]+$/gm;
 const CHUNK_BYTES = 16_384;
 const MAX_RECORD_BYTES = 16_384;
+const MAX_COLUMN_COUNT = 16_384;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SAVE_ADVICE = 'In your spreadsheet, choose Save As, then “CSV UTF-8”.';
 const NO_HEADER_MESSAGE =
@@ -110,6 +111,11 @@ export async function readCsvFile(
   let header: Header | undefined;
   const rows: FileRow[] = [];
   for await (const { rowNumber, record } of iterateRecords(text)) {
+    if (record.length > MAX_COLUMN_COUNT) {
+      throw new FileError(
+        `Row ${rowNumber} has more cells than a spreadsheet can hold. ${SAVE_ADVICE}`,
+      );
+    }
     if (!record.some(normalizeCell)) continue;
     if (!header) {
       if (isHeaderRecord(record)) header = parseHeader(record);

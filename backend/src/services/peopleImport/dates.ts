@@ -25,6 +25,7 @@ const ORDER_LABELS: Record<DateOrder, string> = {
   monthFirst: 'month first',
 };
 
+const SERIAL_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 // A time with an offset does not match, other than midnight UTC: its date depends on the timezone.
 const TIME_PATTERN = /[ t](\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?|00:00:00(\.0+)?z)$/;
@@ -60,6 +61,12 @@ export function formatDate(isoDate: string): string {
 export function parseDate(label: string, cell: string, dateOrder?: DateOrder): string {
   const text = normalizeDate(cell);
   const subject = `${label} ${quoteCell(cell)}`;
+  // The date of a serial number depends on the workbook's date system, which a CSV file omits.
+  if (SERIAL_NUMBER_PATTERN.test(cell)) {
+    throw new RowError(
+      `${subject} is a number. Format the column as a date and save the file again.`,
+    );
+  }
   const isOrderNeeded = /^\d\d? \d\d? \d+$/.test(text);
   if (isOrderNeeded && dateOrder) {
     const date = findIsoDate(text, FORMATS_BY_ORDER[dateOrder]);

@@ -16,6 +16,11 @@ import { readCsvFile } from './csvFile';
 import { createPlan, listNewPeople, summarizePlan, type ImportPlan } from './plan';
 import { PlanWriter } from './PlanWriter';
 
+// Until autovacuum runs, searches and rings would otherwise be planned for the old table sizes.
+const ANALYZE_SQL =
+  'ANALYZE (SKIP_LOCKED) users, memberships, units, unit_occupants, access_grants';
+const ANALYZE_MIN_CHANGE_COUNT = 1000;
+
 export async function previewPeopleImport(
   context: AppContext,
   auth: Auth,
@@ -75,5 +80,8 @@ export async function applyPeopleImport(
     return plan;
   });
   await publishAccessChange(context, await listAffectedUserIds(context, actor.orgId, appliedPlan));
+  if (appliedPlan.personChanges.length >= ANALYZE_MIN_CHANGE_COUNT) {
+    await context.sequelize.query(ANALYZE_SQL);
+  }
   return summarizePlan(appliedPlan);
 }

@@ -38,7 +38,7 @@ export function normalizeEmail(cell: string): string {
 
 export class PersonValueParser {
   /** Dates repeat within a file, and parsing one costs more than the rest of its row. */
-  private readonly datesByCell = new Map<string, string>();
+  private readonly dateResults = new Map<string, string | RowError>();
 
   constructor(private readonly dateOrder: DateOrder | undefined) {}
 
@@ -62,8 +62,19 @@ export class PersonValueParser {
 
   private parseDateCell(label: string, cell: string): string | null {
     if (!cell) return null;
-    const date = this.datesByCell.get(cell) ?? parseDate(label, cell, this.dateOrder);
-    this.datesByCell.set(cell, date);
-    return date;
+    const key = `${label}:${cell}`;
+    const result = this.dateResults.get(key) ?? this.tryParseDate(label, cell);
+    this.dateResults.set(key, result);
+    if (result instanceof RowError) throw result;
+    return result;
+  }
+
+  private tryParseDate(label: string, cell: string): string | RowError {
+    try {
+      return parseDate(label, cell, this.dateOrder);
+    } catch (error) {
+      if (error instanceof RowError) return error;
+      throw error;
+    }
   }
 }

@@ -1,3 +1,6 @@
+import type { Membership } from '@foyer/contract/account';
+import { hasPermission } from '@foyer/contract/roles';
+import type { ReactNode } from 'react';
 import { GuestInviteFormScreen } from '../../screens/GuestInviteFormScreen';
 import { OrganisationFormScreen } from '../../screens/OrganisationFormScreen';
 import { PeopleImportScreen } from '../../screens/PeopleImportScreen';
@@ -17,14 +20,30 @@ export type PeopleParamList = {
   OrganisationForm: undefined;
 };
 
-export const peopleRoutes = (
-  <>
-    <Stack.Screen name="PersonForm" component={PersonFormScreen} />
-    <Stack.Screen name="PeopleImport" component={PeopleImportScreen} />
-    <Stack.Screen name="PinForm" component={PinFormScreen} />
-    <Stack.Screen name="GuestInviteForm" component={GuestInviteFormScreen} />
-    <Stack.Screen name="VisitorPins" component={VisitorPinsScreen} />
-    <Stack.Screen name="VisitorPinForm" component={VisitorPinFormScreen} />
-    <Stack.Screen name="OrganisationForm" component={OrganisationFormScreen} />
-  </>
-);
+export function renderPeopleRoutes({ role, visitorPinsEnabled }: Membership): ReactNode {
+  return (
+    <>
+      {hasPermission(role, 'people:manage') && (
+        <Stack.Screen name="PersonForm" component={PersonFormScreen} />
+      )}
+      {hasPermission(role, 'people:import') && (
+        <Stack.Screen name="PeopleImport" component={PeopleImportScreen} />
+      )}
+      {hasPermission(role, 'pins:manage') && (
+        <Stack.Screen name="PinForm" component={PinFormScreen} />
+      )}
+      {hasPermission(role, 'guests:manage') && (
+        <Stack.Screen name="GuestInviteForm" component={GuestInviteFormScreen} />
+      )}
+      {hasPermission(role, 'organisation:manage') && (
+        <Stack.Screen name="OrganisationForm" component={OrganisationFormScreen} />
+      )}
+      {visitorPinsEnabled && hasPermission(role, 'visitorPins:issue') && (
+        <>
+          <Stack.Screen name="VisitorPins" component={VisitorPinsScreen} />
+          <Stack.Screen name="VisitorPinForm" component={VisitorPinFormScreen} />
+        </>
+      )}
+    </>
+  );
+}
