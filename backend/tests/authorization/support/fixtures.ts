@@ -124,7 +124,9 @@ async function createEmptyRecords(property) {
 export class Fixtures {
   readonly controllers: FakeController[] = [];
   private readonly sites = new Map<SiteKey, ReturnType<Fixtures['createSite']>>();
-  private sharedOrgId: Promise<string> | undefined;
+
+  /** Without `sharedOrgId`, the sites `target` and `outOfScope` belong to a new organisation. */
+  constructor(private sharedOrgId?: string | Promise<string>) {}
 
   getSite(key: SiteKey) {
     if (!this.sites.has(key)) this.sites.set(key, this.createSite(key));
