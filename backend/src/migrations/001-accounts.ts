@@ -67,4 +67,21 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (passkey_id);
+
+CREATE VIEW active_sessions AS SELECT * FROM sessions WHERE last_used_at > now() - interval '1 year';
+
+-- Every request calls it, and PL/pgSQL caches the query plan.
+CREATE FUNCTION find_auth(target_token_hash text) RETURNS SETOF json LANGUAGE plpgsql STABLE AS $body$
+BEGIN
+  RETURN QUERY
+    SELECT json_build_object('sessionId', s.id, 'userId', s.user_id,
+      'isLastUseStale', s.last_used_at < now() - interval '1 hour',
+      'memberships', ARRAY(
+        SELECT json_build_object('id', id, 'userId', user_id, 'orgId', org_id, 'name', name,
+          'role', role, 'scopeSiteIds', scope_site_ids)
+        FROM memberships WHERE user_id = s.user_id
+      ))
+    FROM active_sessions s WHERE s.token_hash = target_token_hash;
+END
+$body$;
 `;

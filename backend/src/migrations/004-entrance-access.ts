@@ -95,4 +95,23 @@ BEGIN
   );
 END
 $body$;
+
+-- Everything that an unlock checks and logs, in one round trip and with a cached query plan.
+CREATE FUNCTION find_unlock_target(target_entrance_id uuid, target_user_id uuid)
+RETURNS SETOF json LANGUAGE plpgsql STABLE AS $body$
+BEGIN
+  RETURN QUERY
+    SELECT json_build_object('entranceName', e.name, 'orgId', s.org_id, 'siteId', s.id, 'siteName', s.name,
+      'timezone', s.timezone, 'cameraId', e.camera_id, 'controllerId', c.id,
+      'userName', m.name, 'hasAccess', can_unlock(m.id, e.id),
+      'relayAddress', CASE WHEN c.connection_id IS NOT NULL THEN json_build_object('controllerId', c.id,
+        'connectionId', c.connection_id, 'relay', e.relay, 'pulseSeconds', e.pulse_seconds) END,
+      'geofence', CASE WHEN e.require_nearby THEN json_build_object('lat', e.lat, 'lng', e.lng, 'radiusM', e.radius_m) END)
+    FROM entrances e
+    JOIN sites s ON s.id = e.site_id
+    LEFT JOIN controllers c ON c.id = e.controller_id
+    LEFT JOIN memberships m ON m.org_id = s.org_id AND m.user_id = target_user_id
+    WHERE e.id = target_entrance_id;
+END
+$body$;
 `;

@@ -113,8 +113,6 @@ CREATE TABLE media_sessions (
 CREATE INDEX ON media_sessions (session_id);
 CREATE INDEX ON media_sessions (call_id);
 
-CREATE VIEW active_sessions AS SELECT * FROM sessions WHERE last_used_at > now() - interval '1 year';
-
 CREATE TABLE push_tokens (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   platform text NOT NULL CHECK (platform IN ('android', 'ios')),

@@ -46,28 +46,17 @@ export interface UnlockTarget {
   hasAccess: boolean;
 }
 
-const UNLOCK_TARGET_SQL = `
-  SELECT e.name AS "entranceName", s.org_id AS "orgId", s.id AS "siteId", s.name AS "siteName", s.timezone,
-    e.camera_id AS "cameraId", c.id AS "controllerId", m.name AS "userName", can_unlock(m.id, e.id) AS "hasAccess",
-    CASE WHEN c.connection_id IS NOT NULL THEN json_build_object('controllerId', c.id,
-      'connectionId', c.connection_id, 'relay', e.relay, 'pulseSeconds', e.pulse_seconds) END AS "relayAddress",
-    CASE WHEN e.require_nearby THEN json_build_object('lat', e.lat, 'lng', e.lng, 'radiusM', e.radius_m) END AS geofence
-  FROM entrances e
-  JOIN sites s ON s.id = e.site_id
-  LEFT JOIN controllers c ON c.id = e.controller_id
-  LEFT JOIN memberships m ON m.org_id = s.org_id AND m.user_id = $userId
-  WHERE e.id = $entranceId`;
-
 export async function findUnlockTarget(
   context: AppContext,
   entranceId: string,
   userId: string | null,
 ): Promise<UnlockTarget | undefined> {
-  const [target] = await selectRows<UnlockTarget>(context, UNLOCK_TARGET_SQL, {
-    entranceId,
-    userId,
-  });
-  return target;
+  const [row] = await selectRows<{ target: UnlockTarget }>(
+    context,
+    'SELECT find_unlock_target($entranceId, $userId) AS target',
+    { entranceId, userId },
+  );
+  return row?.target;
 }
 
 export function assertRequestIsRecent(sentAt: string | undefined): void {

@@ -22,23 +22,14 @@ export interface Auth {
   memberships: AuthMembership[];
 }
 
-const AUTH_SQL = `
-  SELECT s.id AS "sessionId", s.user_id AS "userId",
-    s.last_used_at < now() - interval '1 hour' AS "isLastUseStale",
-    ARRAY(
-      SELECT json_build_object('id', id, 'userId', user_id, 'orgId', org_id, 'name', name,
-        'role', role, 'scopeSiteIds', scope_site_ids)
-      FROM memberships WHERE user_id = s.user_id
-    ) AS memberships
-  FROM active_sessions s
-  WHERE s.token_hash = $tokenHash`;
-
 export async function findAuthByToken(context: AppContext, token: string): Promise<Auth | null> {
-  const [row] = await selectRows<Auth & { isLastUseStale: boolean }>(context, AUTH_SQL, {
-    tokenHash: hashToken(token),
-  });
+  const [row] = await selectRows<{ auth: Auth & { isLastUseStale: boolean } }>(
+    context,
+    'SELECT find_auth($tokenHash) AS auth',
+    { tokenHash: hashToken(token) },
+  );
   if (!row) return null;
-  const { isLastUseStale, ...auth } = row;
+  const { isLastUseStale, ...auth } = row.auth;
   if (isLastUseStale) {
     const update = Session.update({ lastUsedAt: new Date() }, { where: { id: auth.sessionId } });
     context.backgroundTasks.trackTask('updateSessionLastUse', update);
