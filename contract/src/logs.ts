@@ -48,7 +48,8 @@ export type LogRow = z.output<typeof logRowSchema>;
 /** Names are those at the time of the event. An id is null once its record is deleted. */
 const entranceLogRowSchema = logRowSchema.extend({
   siteName: z.string(),
-  entranceId: idSchema.nullable(),
+  /** The entrance may have been deleted since. */
+  entranceId: idSchema,
   entranceName: z.string(),
 });
 

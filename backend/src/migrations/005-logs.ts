@@ -1,13 +1,14 @@
 // Log rows copy the names and the timezone, so that they stay readable after a deletion.
+// site_id and entrance_id are not foreign keys, so that a deletion does not rewrite years of rows.
 // The (scope, timezone, category, at, id) indexes serve services/logs/logRanges.ts.
 export const logsSql = `
 CREATE TABLE access_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
-  site_id uuid REFERENCES sites ON DELETE SET NULL,
+  site_id uuid NOT NULL,
   site_name text NOT NULL,
   timezone text COLLATE "C" NOT NULL,
-  entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
+  entrance_id uuid NOT NULL,
   entrance_name text NOT NULL,
   user_id uuid REFERENCES users ON DELETE SET NULL,
   user_name text,
@@ -41,10 +42,10 @@ CREATE INDEX ON images (org_id, created_at);
 CREATE TABLE camera_captures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
-  site_id uuid REFERENCES sites ON DELETE SET NULL,
+  site_id uuid NOT NULL,
   site_name text NOT NULL,
   timezone text COLLATE "C" NOT NULL,
-  entrance_id uuid REFERENCES entrances ON DELETE SET NULL,
+  entrance_id uuid NOT NULL,
   entrance_name text NOT NULL,
   camera_id uuid REFERENCES cameras ON DELETE SET NULL,
   camera_name text NOT NULL,

@@ -8,10 +8,10 @@ import { BaseModel, createIdColumn } from './base';
 export class AccessEvent extends BaseModel<AccessEvent> {
   declare id: CreationOptional<string>;
   declare orgId: string;
-  declare siteId: CreationOptional<string | null>;
+  declare siteId: string;
   declare siteName: string;
   declare timezone: string;
-  declare entranceId: CreationOptional<string | null>;
+  declare entranceId: string;
   declare entranceName: string;
   declare userId: CreationOptional<string | null>;
   declare userName: CreationOptional<string | null>;
@@ -34,10 +34,10 @@ export class Image extends BaseModel<Image> {
 export class CameraCapture extends BaseModel<CameraCapture> {
   declare id: CreationOptional<string>;
   declare orgId: string;
-  declare siteId: CreationOptional<string | null>;
+  declare siteId: string;
   declare siteName: string;
   declare timezone: string;
-  declare entranceId: CreationOptional<string | null>;
+  declare entranceId: string;
   declare entranceName: string;
   declare cameraId: CreationOptional<string | null>;
   declare cameraName: string;

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createEntrance, createMember, createProperty } from '../../../test/support/factories';
 import { createAccessEvents } from '../../../test/support/logFactories';
 import { Site } from '../../src/models/properties';
+import { MAX_RANGE_SITE_COUNT } from '../../src/services/logs/logRanges';
 import { createLogFixtures, listFieldValues } from '../support/logs';
 import { setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
@@ -71,7 +72,7 @@ describe('the access log', () => {
     await entrance.destroy();
 
     expect((await getLog('access')).body.items).toMatchObject([
-      { entranceId: null, entranceName: 'Front door' },
+      { entranceId: entrance.id, entranceName: 'Front door' },
     ]);
   });
 
@@ -156,6 +157,21 @@ describe('scope', () => {
     await createAccessEvents(await createSecondSiteEntrance(), [{}]);
 
     const response = await getLog('access', {}, await createMember(property, role));
+
+    expect(listFieldValues(response, 'siteName')).toEqual(['Riverside']);
+  });
+
+  it('limits an operator with more than MAX_RANGE_SITE_COUNT sites to those sites', async () => {
+    const { property, entrance, getLog, createSecondSiteEntrance } = await createLogFixtures();
+    await createAccessEvents(entrance, [{}]);
+    await createAccessEvents(await createSecondSiteEntrance(), [{}]);
+    const emptySites = await Site.bulkCreate(
+      Array(MAX_RANGE_SITE_COUNT).fill({ orgId: property.orgId, name: 'Empty', timezone: 'UTC' }),
+    );
+    const scopeSiteIds = [property.siteId, ...emptySites.map((site) => site.id)];
+    const operator = await createMember(property, 'operator', { scopeSiteIds });
+
+    const response = await getLog('access', {}, operator);
 
     expect(listFieldValues(response, 'siteName')).toEqual(['Riverside']);
   });

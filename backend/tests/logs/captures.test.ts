@@ -139,7 +139,7 @@ describe('reading captures', () => {
     ['operator', 404],
   ] as const)("gives an %s status %i for a deleted site's image", async (role, expectedStatus) => {
     const { entrance, property, getLog } = await createLogFixtures();
-    const { id } = await createCapture(entrance, { siteId: null });
+    const { id } = await createCapture(entrance, { siteId: randomUUID() });
 
     expect(
       (await getLog(`captures/${id}/image`, {}, await createMember(property, role))).status,

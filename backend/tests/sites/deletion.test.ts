@@ -187,7 +187,7 @@ describe('a deletion', () => {
     await agent.delete(`/sites/${siteId}`);
 
     expect(await AccessEvent.findAll({ where: { orgId }, raw: true })).toMatchObject([
-      { siteId: null, siteName: 'Riverside', entranceName: 'Front door' },
+      { siteId, siteName: 'Riverside', entranceName: 'Front door' },
     ]);
   });
 

@@ -1,6 +1,6 @@
 import type { ImageSize } from '@foyer/contract/common';
 import type { CaptureTrigger } from '@foyer/contract/logs';
-import { isScopedRole, isSiteInScope } from '@foyer/contract/roles';
+import { isSiteInScope } from '@foyer/contract/roles';
 import type { AppContext } from '../../context';
 import { selectRows } from '../../core/database';
 import { NotFoundError } from '../../core/errors';
@@ -69,10 +69,6 @@ export async function getCaptureImage(
   const capture = await CameraCapture.findByPk(captureId);
   if (!capture) throw new NotFoundError('Image');
   const membership = requireMembership(auth, capture.orgId, 'logs:read', 'Image');
-  // siteId is null after the site's deletion, which leaves the capture in no scope.
-  const isVisible = capture.siteId
-    ? isSiteInScope(membership, capture.siteId)
-    : !isScopedRole(membership.role);
-  if (!isVisible) throw new NotFoundError('Image');
+  if (!isSiteInScope(membership, capture.siteId)) throw new NotFoundError('Image');
   return readImage(capture.imageId, size);
 }

@@ -18,8 +18,14 @@ import { requireSiteRecord } from '../sites/scope';
 import type { LogSelection } from './logSql';
 
 // Authorises a filter and converts it to index ranges: one for each scope id, timezone and
-// category (result or trigger). Every row in a range matches, so no query scans past other rows,
+// category (result or trigger). A query therefore reads no rows of other categories or dates,
 // however large the log or rare the category.
+
+/**
+ * Planning time grows with the number of ranges. A scope with more sites than this reads the
+ * organisation's ranges instead, and skips the rows of other sites.
+ */
+export const MAX_RANGE_SITE_COUNT = 25;
 
 interface EntranceLog {
   table: string;
@@ -30,6 +36,8 @@ interface EntranceLog {
 interface Scope {
   column: 'org_id' | 'site_id' | 'entrance_id';
   ids: string[];
+  /** If set, only the rows of these sites are in scope. */
+  siteIds?: string[];
 }
 
 async function requireScope(auth: Auth, { orgId, entranceId }: EntranceLogFilter): Promise<Scope> {
@@ -40,9 +48,16 @@ async function requireScope(auth: Auth, { orgId, entranceId }: EntranceLogFilter
     if (site.orgId !== orgId) throw new NotFoundError('Entrance');
     return { column: 'entrance_id', ids: [entranceId] };
   }
-  return isScopedRole(role)
-    ? { column: 'site_id', ids: scopeSiteIds }
-    : { column: 'org_id', ids: [orgId] };
+  if (!isScopedRole(role)) return { column: 'org_id', ids: [orgId] };
+  return scopeSiteIds.length > MAX_RANGE_SITE_COUNT
+    ? { column: 'org_id', ids: [orgId], siteIds: scopeSiteIds }
+    : { column: 'site_id', ids: scopeSiteIds };
+}
+
+function buildSourceSql(table: string, { siteIds }: Scope): string {
+  if (!siteIds) return table;
+  const siteIdsSql = pg.escapeLiteral(`{${siteIds.join()}}`);
+  return `(SELECT * FROM ${table} WHERE site_id = ANY (${siteIdsSql})) ${table}`;
 }
 
 /** Rows keep their timezone after a site changes or is deleted, so the index is the only source. */
@@ -79,7 +94,7 @@ async function selectEntranceLog(
       columnValues: { [scope.column]: scopeId, timezone, [categoryColumn]: category },
     })),
   );
-  return { source: table, ranges, dates: filter };
+  return { source: buildSourceSql(table, scope), ranges, dates: filter };
 }
 
 export function selectAccessEvents(
