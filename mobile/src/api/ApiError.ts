@@ -25,3 +25,8 @@ export function convertToApiError(error: unknown): ApiError {
   logError(error);
   return new ApiError('unexpected', 'Something went wrong. Please try again.');
 }
+
+/** Whether the record was deleted or the user's access to it ended, so that a retry cannot succeed. */
+export function isAccessEnded({ code }: ApiError): boolean {
+  return code === 'forbidden' || code === 'not_found';
+}

@@ -7,10 +7,13 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { convertToApiError } from '../api/ApiError';
 import { getServices } from '../services';
 import { refreshQueries } from '../store/query/queryStore';
+
+const VALIDATION_MESSAGE = 'Check the highlighted fields.';
 
 interface ApiFormOptions<Input extends FieldValues, Output, Result> {
   /** The endpoint's body schema from the contract, so that each rule is declared once. */
@@ -24,8 +27,9 @@ export interface FormSubmission {
   /** Ignores a call during a submission or after a successful one, so that a double tap saves once. */
   submitForm(): Promise<void>;
   isSubmitting: boolean;
+  submitCount: number;
   /** Why the last submission failed. Each invalid field also shows its own error. */
-  errorMessage: string | null;
+  errorMessage: string | undefined;
   isDirty: boolean;
   /** True from the moment the request succeeds, before React renders again. */
   isSaved(): boolean;
@@ -45,12 +49,13 @@ export function useApiForm<Input extends FieldValues, Output, Result>(
     resolver: zodResolver(options.schema),
     defaultValues: options.defaultValues,
   });
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
   const isInProgress = useRef(false);
   const isSaved = useRef(false);
 
   function showError(message: string): void {
     getServices().haptics.playFeedback('error');
+    AccessibilityInfo.announceForAccessibility(message);
     setErrorMessage(message);
   }
 
@@ -71,17 +76,19 @@ export function useApiForm<Input extends FieldValues, Output, Result>(
   async function submitForm(): Promise<void> {
     if (isInProgress.current || isSaved.current) return;
     isInProgress.current = true;
-    setErrorMessage(null);
-    await form.handleSubmit(sendValues, () => showError('Check the highlighted fields.'))();
+    setErrorMessage(undefined);
+    await form.handleSubmit(sendValues, () => showError(VALIDATION_MESSAGE))();
     isInProgress.current = false;
   }
 
-  const { isSubmitting, isDirty } = form.formState;
+  const { isSubmitting, submitCount, isDirty, errors } = form.formState;
+  const isCorrected = errorMessage === VALIDATION_MESSAGE && Object.keys(errors).length === 0;
   return {
     ...form,
     submitForm,
     isSubmitting,
-    errorMessage,
+    submitCount,
+    errorMessage: isCorrected ? undefined : errorMessage,
     isDirty,
     isSaved: () => isSaved.current,
   };

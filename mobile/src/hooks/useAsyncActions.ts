@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { convertToApiError } from '../api/ApiError';
+import { useAnnouncement } from './useAnnouncement';
 
 interface AsyncActions<Name> {
   pendingAction: Name | undefined;
@@ -13,6 +14,7 @@ export function useAsyncActions<Name extends string>(): AsyncActions<Name> {
   const [pendingAction, setPendingAction] = useState<Name>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const isPending = useRef(false);
+  useAnnouncement(errorMessage);
 
   async function runAction(name: Name, action: () => Promise<unknown> | void): Promise<void> {
     if (isPending.current) return;

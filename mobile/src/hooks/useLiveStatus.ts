@@ -12,7 +12,7 @@ function isSuperseded(update: StatusFields, fetched: StatusFields): boolean {
 
 /**
  * Returns a function that applies the latest `device:status` to a fetched controller. Every
- * heartbeat emits that event, so refetching in response would load the backend continuously.
+ * controller causes that event once a minute, so refetching in response would load the backend.
  */
 export function useLiveStatus(): (controller: Controller) => Controller {
   const [updates, setUpdates] = useState<Record<string, StatusFields>>({});

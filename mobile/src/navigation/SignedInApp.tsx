@@ -1,6 +1,6 @@
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ModalsHiddenContext } from '../components/ui/BottomSheet';
+import { HideableView } from '../components/ui/HideableView';
 import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { AppLockScreen } from '../screens/AppLockScreen';
@@ -29,21 +29,17 @@ function AccountScreens(): ReactNode {
   );
 }
 
-/** While the app is locked, its screens stay mounted but hidden, so that forms keep their input. */
 export function SignedInApp(): ReactNode {
   const status = useQuickUnlockStore((state) => state.status);
-  const isCoveredByCall = useContext(ModalsHiddenContext);
   const isLocked = status !== 'disabled' && status !== 'unlocked';
   useEffect(() => observeQuickUnlock(), []);
   useEffect(() => observeRingRequirements(), []);
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isLocked} style={styles.fill}>
-        <ModalsHiddenContext value={isLocked || isCoveredByCall}>
-          <AccountScreens />
-        </ModalsHiddenContext>
-      </View>
+      <HideableView isHidden={isLocked}>
+        <AccountScreens />
+      </HideableView>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           {status === 'restoring' ? <Screen>{null}</Screen> : <AppLockScreen />}

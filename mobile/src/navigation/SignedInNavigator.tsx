@@ -1,14 +1,17 @@
+import { hasPermission } from '@foyer/contract/roles';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { EntranceDetailScreen } from '../screens/EntranceDetailScreen';
+import { useAccount, useMembership } from '../store/accountStore';
 import { useCallStore } from '../store/calls/callStore';
+import { dismissScreenFeedback } from '../store/feedbackStore';
 import { useTheme } from '../theme/ThemeProvider';
 import { accountRoutes } from './routes/accountRoutes';
 import { callRoutes } from './routes/callRoutes';
-import { deviceRoutes } from './routes/deviceRoutes';
-import { logRoutes } from './routes/logRoutes';
-import { peopleRoutes } from './routes/peopleRoutes';
-import { siteRoutes } from './routes/siteRoutes';
+import { renderDeviceRoutes } from './routes/deviceRoutes';
+import { entranceFormRoute, entranceRoutes } from './routes/entranceRoutes';
+import { renderLogRoutes } from './routes/logRoutes';
+import { renderPeopleRoutes } from './routes/peopleRoutes';
+import { renderSiteRoutes } from './routes/siteRoutes';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -20,7 +23,13 @@ function openPendingCallDetail(): void {
   navigationRef.navigate('CallDetail', { callId });
 }
 
+/** A route exists only while the user's role allows it, so a change of role closes its screen. */
 export function SignedInNavigator(): ReactNode {
+  const membership = useMembership();
+  // Home lists the entrances of every organisation, not only the selected one.
+  const canEditEntrances = useAccount().memberships.some(({ role }) =>
+    hasPermission(role, 'sites:manage'),
+  );
   useEffect(() => useCallStore.subscribe(openPendingCallDetail), []);
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -28,17 +37,22 @@ export function SignedInNavigator(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       onReady={openPendingCallDetail}
+      onStateChange={dismissScreenFeedback}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="EntranceDetail" component={EntranceDetailScreen} />
         {accountRoutes}
         {callRoutes}
-        {deviceRoutes}
-        {logRoutes}
-        {peopleRoutes}
-        {siteRoutes}
+        {entranceRoutes}
+        {canEditEntrances && entranceFormRoute}
+        {/* The key closes these screens if the organisation changes, or a form would save into another. */}
+        <Stack.Group navigationKey={membership.orgId}>
+          {renderDeviceRoutes(membership)}
+          {renderLogRoutes(membership)}
+          {renderPeopleRoutes(membership)}
+          {renderSiteRoutes(membership)}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

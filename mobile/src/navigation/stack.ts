@@ -13,3 +13,8 @@ export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 export function useStackNavigation(): NativeStackNavigationProp<RootStackParamList> {
   return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
 }
+
+/** `goBack` alone would close another screen if this one has already closed, as in a double tap. */
+export function closeScreen(navigation: { isFocused(): boolean; goBack(): void }): void {
+  if (navigation.isFocused()) navigation.goBack();
+}

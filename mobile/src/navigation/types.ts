@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParamList } from './routes/accountRoutes';
 import type { CallParamList } from './routes/callRoutes';
 import type { DeviceParamList } from './routes/deviceRoutes';
+import type { EntranceParamList } from './routes/entranceRoutes';
 import type { LogParamList } from './routes/logRoutes';
 import type { PeopleParamList } from './routes/peopleRoutes';
 import type { SiteParamList } from './routes/siteRoutes';
@@ -11,10 +12,10 @@ export type TabParamList = Record<'Home' | 'Calls' | 'Sites' | 'People' | 'Devic
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  EntranceDetail: { entranceId: string };
 } & AccountParamList &
   CallParamList &
   DeviceParamList &
+  EntranceParamList &
   LogParamList &
   PeopleParamList &
   SiteParamList;

@@ -1,7 +1,8 @@
 import { useContext, useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { ModalsHiddenContext } from '../components/ui/BottomSheet';
 import { PromptScreen } from '../components/ui/PromptScreen';
+import { useBackButton } from '../hooks/useBackButton';
 import { unlockApp, useQuickUnlockStore } from '../store/quickUnlockStore';
 import { signOut } from '../store/sessionStore';
 import { logError } from '../utils/errors';
@@ -17,6 +18,8 @@ export function AppLockScreen(): ReactNode {
   useEffect(() => {
     if (shouldPromptOnMount) unlockApp().catch(logError);
   }, [shouldPromptOnMount]);
+
+  useBackButton(isCoveredByCall ? null : BackHandler.exitApp);
 
   const passkeyAction = { label: 'Sign in with passkey', run: signOut };
   if (status === 'invalidated') {

@@ -1,6 +1,5 @@
 import type { CallOutcome } from '@foyer/contract/calls';
 import { useState, type ReactNode } from 'react';
-import { ActiveCallBanner } from '../components/calls/ActiveCallBanner';
 import { CALL_OUTCOMES } from '../components/calls/callLabels';
 import { CallRow } from '../components/calls/CallRow';
 import { ChipGroup } from '../components/ui/ChipGroup';
@@ -40,15 +39,12 @@ export function CallHistoryScreen(): ReactNode {
         renderItem={(call) => <CallRow call={call} />}
         emptyState={outcome === null ? NO_CALLS : noMatches}
         header={
-          <>
-            <ActiveCallBanner />
-            <ChipGroup
-              label="Outcome"
-              options={OUTCOME_OPTIONS}
-              value={outcome}
-              onChange={setOutcome}
-            />
-          </>
+          <ChipGroup
+            label="Outcome"
+            options={OUTCOME_OPTIONS}
+            value={outcome}
+            onChange={setOutcome}
+          />
         }
       />
     </Screen>

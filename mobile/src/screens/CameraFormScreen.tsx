@@ -7,11 +7,11 @@ import { MultiSelectField } from '../components/form/SelectField';
 import { TextField } from '../components/form/TextField';
 import type { Option } from '../components/ui/options';
 import { useApiForm } from '../hooks/useApiForm';
+import { useCloseAfterSave } from '../hooks/useCloseAfterSave';
 import { useField } from '../hooks/useField';
 import type { ScreenProps } from '../navigation/types';
 import { updateCamera } from '../store/cameraStore';
 import { entranceListStore } from '../store/entranceStore';
-import { showToast } from '../store/feedbackStore';
 import { useQuery } from '../store/query/queryStore';
 
 function createEntranceOption(entrance: Entrance, cameraId: string): Option<string> {
@@ -24,17 +24,14 @@ function createEntranceOption(entrance: Entrance, cameraId: string): Option<stri
   };
 }
 
-export function CameraFormScreen({ navigation, route }: ScreenProps<'CameraForm'>): ReactNode {
+export function CameraFormScreen({ route }: ScreenProps<'CameraForm'>): ReactNode {
   const { camera } = route.params;
   const entrances = useQuery(entranceListStore, null).data ?? [];
   const form = useApiForm({
     schema: cameraBodySchema,
     defaultValues: { name: camera.name, entranceIds: camera.entranceIds },
     sendRequest: (body) => updateCamera(camera.id, body),
-    onSuccess() {
-      showToast({ tone: 'success', message: 'Camera saved' });
-      navigation.goBack();
-    },
+    onSuccess: useCloseAfterSave('Camera saved'),
   });
 
   return (

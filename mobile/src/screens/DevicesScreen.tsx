@@ -46,7 +46,8 @@ function getSearchText({ serial, siteName, entrances }: Controller): string {
 
 export function DevicesScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const query = useQuery(controllerListStore, useMembership().orgId);
+  const { orgId, orgName } = useMembership();
+  const query = useQuery(controllerListStore, orgId);
   const applyLiveStatus = useLiveStatus();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<ControllerStatus | null>(null);
@@ -63,6 +64,7 @@ export function DevicesScreen(): ReactNode {
   return (
     <Screen
       title="Devices"
+      subtitle={orgName}
       variant="root"
       isScrollable={false}
       actions={<IconButton icon="plus" label="Add device" variant="filled" onPress={openScanner} />}

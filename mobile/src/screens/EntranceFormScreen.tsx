@@ -22,6 +22,7 @@ import { useStackNavigation } from '../navigation/stack';
 import { useMembership } from '../store/accountStore';
 import { entranceStore } from '../store/entranceStore';
 import { useQuery } from '../store/query/queryStore';
+import { pickChangedFields } from '../utils/changedFields';
 
 const TYPE_OPTIONS = entranceTypeSchema.options.map((value) => ({
   value,
@@ -30,18 +31,6 @@ const TYPE_OPTIONS = entranceTypeSchema.options.map((value) => ({
 
 interface Props extends Pick<Entrance, 'orgId' | 'siteId' | 'buildingId'> {
   entrance?: Entrance;
-}
-
-/** The form can open on cached data, so sending unchanged fields could undo another admin's edit. */
-function getChangedSettings(
-  initialSettings: EntranceSettings,
-  settings: EntranceSettings,
-): Partial<EntranceSettings> {
-  return Object.fromEntries(
-    Object.entries(settings).filter(
-      ([field, value]) => value !== initialSettings[field as keyof EntranceSettings],
-    ),
-  );
 }
 
 function EntranceForm({ orgId, siteId, buildingId, entrance }: Props): ReactNode {
@@ -54,7 +43,7 @@ function EntranceForm({ orgId, siteId, buildingId, entrance }: Props): ReactNode
     defaultValues: initialSettings,
     sendRequest: (settings) =>
       entrance
-        ? updateEntrance(entrance.id, getChangedSettings(initialSettings, settings))
+        ? updateEntrance(entrance.id, pickChangedFields(initialSettings, settings))
         : createEntrance(settings),
     onSuccess: useCloseAfterSave(),
   });

@@ -19,11 +19,10 @@ import {
 import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { useApiForm } from '../hooks/useApiForm';
+import { useCloseAfterSave } from '../hooks/useCloseAfterSave';
 import { useField } from '../hooks/useField';
-import { useStackNavigation } from '../navigation/stack';
 import type { ScreenProps } from '../navigation/types';
 import { useMembership } from '../store/accountStore';
-import { showToast } from '../store/feedbackStore';
 import { guestInviteStore } from '../store/guestInviteStore';
 import { useQuery } from '../store/query/queryStore';
 import { siteTreeStore } from '../store/siteStore';
@@ -47,16 +46,12 @@ interface Props {
 }
 
 function GuestInviteEditor({ title, invite, entrances }: Props): ReactNode {
-  const navigation = useStackNavigation();
   const form = useApiForm({
     schema: newGuestInviteSchema,
     defaultValues: invite ?? createDefaultValues(),
     sendRequest: ({ email, name, ...access }) =>
       invite ? updateGuestInvite(invite.id, access) : createGuestInvite({ email, name, ...access }),
-    onSuccess() {
-      showToast({ tone: 'success', message: invite ? 'Invite changed' : 'Sending the invite' });
-      navigation.goBack();
-    },
+    onSuccess: useCloseAfterSave(invite ? 'Invite changed' : 'Sending the invite'),
   });
   const name = useField(form, 'name');
   const entranceIds = useField(form, 'entranceIds');
@@ -68,8 +63,8 @@ function GuestInviteEditor({ title, invite, entrances }: Props): ReactNode {
         label="Email"
         hint={
           invite
-            ? 'They are emailed the new details'
-            : 'They accept by signing in with this address'
+            ? 'They are emailed the new details.'
+            : 'They accept by signing in with this address.'
         }
         readOnly={invite !== null}
         {...EMAIL_INPUT_PROPS}

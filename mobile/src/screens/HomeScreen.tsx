@@ -1,9 +1,9 @@
 import type { Entrance } from '@foyer/contract/entrances';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { LiveCallBanner } from '../components/calls/LiveCallBanner';
 import { EntranceRow, FavouriteTile } from '../components/home/EntranceCards';
 import { ShortcutTiles } from '../components/home/ShortcutTiles';
+import { TileGrid } from '../components/home/TileGrid';
 import { ChipGroup } from '../components/ui/ChipGroup';
 import type { EmptyStateProps } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
@@ -12,11 +12,11 @@ import { QueryList } from '../components/ui/QueryList';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { SectionTitle } from '../components/ui/Section';
+import { useAccessStartRefresh } from '../hooks/useAccessStartRefresh';
 import { useStackNavigation } from '../navigation/stack';
-import { useAccount, useMembership } from '../store/accountStore';
+import { useAccount, useMembership, usePermission } from '../store/accountStore';
 import { entranceListStore } from '../store/entranceStore';
 import { useQuery } from '../store/query/queryStore';
-import { spacing } from '../theme/tokens';
 import { matchesSearch } from '../utils/text';
 
 const NO_ENTRANCES: EmptyStateProps = {
@@ -41,7 +41,9 @@ export function HomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const [firstName] = useAccount().user.name.split(' ');
   const { orgName } = useMembership();
+  const canManageSites = usePermission('sites:manage');
   const query = useQuery(entranceListStore, null);
+  useAccessStartRefresh(query.data);
   const [search, setSearch] = useState('');
   const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
 
@@ -58,7 +60,17 @@ export function HomeScreen(): ReactNode {
     );
   const favourites = matches.filter((entrance) => entrance.favouritePosition !== null);
   const otherEntrances = matches.filter((entrance) => entrance.favouritePosition === null);
-  const emptyState = entrances.length === 0 ? NO_ENTRANCES : NO_MATCHES;
+  const noEntrances: EmptyStateProps = canManageSites
+    ? {
+        ...NO_ENTRANCES,
+        message: 'As an administrator, you can add a site, a building and its entrances yourself.',
+        action: {
+          label: 'Set up your property',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Sites' }),
+        },
+      }
+    : NO_ENTRANCES;
+  const emptyState = entrances.length === 0 ? noEntrances : NO_MATCHES;
 
   return (
     <Screen
@@ -98,7 +110,7 @@ export function HomeScreen(): ReactNode {
             {favourites.length > 0 && (
               <>
                 <SectionTitle title="Favourites" />
-                <View style={styles.favourites}>
+                <TileGrid>
                   {favourites.map((entrance) => (
                     <FavouriteTile
                       key={entrance.id}
@@ -106,7 +118,7 @@ export function HomeScreen(): ReactNode {
                       isSiteShown={isSiteShown}
                     />
                   ))}
-                </View>
+                </TileGrid>
               </>
             )}
             {otherEntrances.length > 0 && <SectionTitle title="Entrances" />}
@@ -116,7 +128,3 @@ export function HomeScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  favourites: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -27,11 +27,13 @@ export function LogsScreen(): ReactNode {
   const canReadAudit = usePermission('audit:read');
   const siteTree = useQuery(siteTreeStore, orgId).data;
   const exportState = useLogExportStore();
-  const [logName, setLogName] = useState<LogName>('access');
+  const [selectedLogName, setSelectedLogName] = useState<LogName>();
   const [sheetFilter, setSheetFilter] = useState<SheetFilter>({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useEffect(() => cancelLogExport, []);
 
+  const tabOptions = TAB_OPTIONS.filter(({ value }) => value !== 'audit' || canReadAudit);
+  const logName = tabOptions.find(({ value }) => value === selectedLogName)?.value ?? 'access';
   const hasEntrances = logName !== 'audit';
   const entranceId = hasEntrances ? sheetFilter.entranceId : undefined;
   const entrance = siteTree?.entrances.find(({ id }) => id === entranceId);
@@ -66,9 +68,9 @@ export function LogsScreen(): ReactNode {
       <View style={styles.tabs}>
         <SegmentedControl
           label="Log"
-          options={TAB_OPTIONS.filter(({ value }) => value !== 'audit' || canReadAudit)}
+          options={tabOptions}
           value={logName}
-          onChange={setLogName}
+          onChange={setSelectedLogName}
         />
       </View>
       {logName === 'access' && <LogList tab={accessTab} {...listProps} />}

@@ -13,10 +13,10 @@ import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useApiForm } from '../hooks/useApiForm';
+import { useCloseAfterSave } from '../hooks/useCloseAfterSave';
 import { useField } from '../hooks/useField';
-import { useStackNavigation } from '../navigation/stack';
 import { useMembership } from '../store/accountStore';
-import { requestConfirmation, showToast } from '../store/feedbackStore';
+import { requestConfirmation } from '../store/feedbackStore';
 import { organisationStore, saveOrganisation } from '../store/peopleStore';
 import { useQuery } from '../store/query/queryStore';
 import { formatCount } from '../utils/text';
@@ -49,17 +49,13 @@ function listIrreversibleEffects(
 }
 
 function OrganisationEditor({ organisation }: { organisation: Organisation }): ReactNode {
-  const navigation = useStackNavigation();
   // A refetch replaces `organisation`, but the form's values still derive from the first one.
   const [initialOrganisation] = useState(organisation);
   const form = useApiForm({
     schema: organisationSettingsSchema,
     defaultValues: organisation,
     sendRequest: (values) => saveOrganisation(initialOrganisation, values),
-    onSuccess() {
-      showToast({ tone: 'success', message: 'Changes saved' });
-      navigation.goBack();
-    },
+    onSuccess: useCloseAfterSave('Changes saved'),
   });
 
   async function confirmAndSubmit(): Promise<void> {
@@ -80,7 +76,7 @@ function OrganisationEditor({ organisation }: { organisation: Organisation }): R
       <TextField label="Name" autoCapitalize="words" {...useField(form, 'name')} />
       <TextField
         label="Report email"
-        hint="Controller test reports go here"
+        hint="Controller test reports go here."
         {...EMAIL_INPUT_PROPS}
         {...useField(form, 'reportEmail')}
       />

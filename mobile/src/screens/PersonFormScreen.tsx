@@ -2,7 +2,7 @@ import type { Person } from '@foyer/contract/people';
 import type { SiteTree } from '@foyer/contract/sites';
 import { useState, type ReactNode } from 'react';
 import { removePerson } from '../api/people';
-import { FormScreen, type DestructiveAction } from '../components/form/FormScreen';
+import { FormScreen } from '../components/form/FormScreen';
 import { EMAIL_INPUT_PROPS, TextField } from '../components/form/TextField';
 import { GrantsField } from '../components/people/GrantsField';
 import { MoveDateFields } from '../components/people/MoveDateFields';
@@ -11,15 +11,15 @@ import { RoleFields } from '../components/people/RoleFields';
 import { UnitsField } from '../components/people/UnitsField';
 import { Banner } from '../components/ui/Banner';
 import { Card } from '../components/ui/Card';
+import type { DestructiveAction } from '../components/ui/confirmationSheet';
 import { QueryStatus } from '../components/ui/QueryStatus';
 import { Screen } from '../components/ui/Screen';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useApiForm } from '../hooks/useApiForm';
+import { useCloseAfterSave } from '../hooks/useCloseAfterSave';
 import { useField } from '../hooks/useField';
-import { useStackNavigation } from '../navigation/stack';
 import type { ScreenProps } from '../navigation/types';
 import { useMembership, usePermission } from '../store/accountStore';
-import { showToast } from '../store/feedbackStore';
 import { personStore, savePerson } from '../store/peopleStore';
 import { useQuery } from '../store/query/queryStore';
 import { siteTreeStore } from '../store/siteStore';
@@ -55,7 +55,6 @@ interface Props {
 }
 
 function PersonEditor({ title, person, tree }: Props): ReactNode {
-  const navigation = useStackNavigation();
   const { orgId } = useMembership();
   const canManageRoles = usePermission('roles:manage');
   // A refetch replaces `person`, but the form's values still derive from the first one.
@@ -64,10 +63,7 @@ function PersonEditor({ title, person, tree }: Props): ReactNode {
     schema: personFormSchema,
     defaultValues: { orgId, sendWelcomeEmail: true, ...(person ?? NEW_RESIDENT) },
     sendRequest: (values) => savePerson(initialPerson, values),
-    onSuccess() {
-      showToast({ tone: 'success', message: person ? 'Changes saved' : 'Person added' });
-      navigation.goBack();
-    },
+    onSuccess: useCloseAfterSave(person ? 'Changes saved' : 'Person added'),
   });
   const name = useField(form, 'name');
   const email = useField(form, 'email');
@@ -86,7 +82,7 @@ function PersonEditor({ title, person, tree }: Props): ReactNode {
         label="Email"
         hint={
           person
-            ? 'To change it, remove this person and add them again'
+            ? 'To change it, remove this person and add them again.'
             : 'They sign in with it. It cannot be changed later.'
         }
         readOnly={person !== null}

@@ -4,13 +4,16 @@ import { CodeStep } from '../components/auth/CodeStep';
 import { EmailStep } from '../components/auth/EmailStep';
 import { Logo } from '../components/auth/Logo';
 import { AppText } from '../components/ui/AppText';
+import { Banner } from '../components/ui/Banner';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
+import { useSessionStore } from '../store/sessionStore';
 import { spacing } from '../theme/tokens';
 
 export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState('');
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+  const wasRevoked = useSessionStore((state) => state.wasRevoked);
   return (
     <Screen>
       <View style={styles.brand}>
@@ -22,6 +25,12 @@ export function SignInScreen(): ReactNode {
           Answer the door, wherever you are.
         </AppText>
       </View>
+      {wasRevoked && (
+        <Banner
+          tone="warning"
+          message="This phone was signed out, so it will not ring. Sign in again, or ask your administrator."
+        />
+      )}
       <Card isPadded>
         {codeRecipient === null ? (
           <EmailStep email={email} onChangeEmail={setEmail} onCodeSent={setCodeRecipient} />

@@ -28,7 +28,8 @@ const NO_MATCHES: EmptyStateProps = {
 export function SitesScreen(): ReactNode {
   const navigation = useStackNavigation();
   const canEdit = usePermission('sites:manage');
-  const query = useQuery(siteTreeStore, useMembership().orgId);
+  const { orgId, orgName } = useMembership();
+  const query = useQuery(siteTreeStore, orgId);
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search);
   const { getExpansion, resetExpansion } = useExpansion();
@@ -57,6 +58,7 @@ export function SitesScreen(): ReactNode {
   return (
     <Screen
       title="Sites"
+      subtitle={orgName}
       variant="root"
       isScrollable={false}
       actions={

@@ -34,8 +34,8 @@ const KIND_OPTIONS: Option<NewVisitorPin['kind']>[] = [
 ];
 
 const KIND_TEXTS = {
-  delivery: { hint: 'Works once', placeholder: 'Such as Groceries' },
-  visitor: { hint: 'Works any number of times until it ends', placeholder: 'Such as Mum' },
+  delivery: { hint: 'Works once.', placeholder: 'Such as Groceries' },
+  visitor: { hint: 'Works any number of times until it ends.', placeholder: 'Such as Mum' },
 };
 
 interface Props {
@@ -76,7 +76,7 @@ function VisitorPinEditor({ entrances, onCreated }: Props): ReactNode {
       />
       <DateTimeField
         label="Valid to"
-        hint={`At most ${MAX_VISITOR_PIN_DAYS} days after it starts`}
+        hint={`At most ${MAX_VISITOR_PIN_DAYS} days after it starts.`}
         timezone={timezone}
         {...useField(form, 'validTo')}
       />

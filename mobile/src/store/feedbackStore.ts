@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { getServices } from '../services';
 
 export interface Toast {
-  tone: 'success' | 'error';
+  /** A `neutral` toast shows a spinner, and remains until another replaces it. */
+  tone: 'success' | 'error' | 'neutral';
   message: string;
   action?: { label: string; onPress(): void };
 }
@@ -24,7 +25,7 @@ interface FeedbackState {
 export const useFeedbackStore = create<FeedbackState>(() => ({ toast: null, confirmation: null }));
 
 export function showToast(toast: Toast): void {
-  getServices().haptics.playFeedback(toast.tone);
+  if (toast.tone !== 'neutral') getServices().haptics.playFeedback(toast.tone);
   AccessibilityInfo.announceForAccessibility(toast.message);
   useFeedbackStore.setState({ toast });
 }
@@ -44,4 +45,10 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
 export function resolveConfirmation(isConfirmed: boolean): void {
   useFeedbackStore.getState().confirmation?.resolve(isConfirmed);
   useFeedbackStore.setState({ confirmation: null });
+}
+
+/** An error or a confirmation concerns one screen, and so ends when another becomes current. */
+export function dismissScreenFeedback(): void {
+  resolveConfirmation(false);
+  if (useFeedbackStore.getState().toast?.tone === 'error') dismissToast();
 }

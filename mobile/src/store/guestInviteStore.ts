@@ -1,11 +1,5 @@
 import { guestInviteSchema, type GuestInvite } from '@foyer/contract/guestInvites';
-import {
-  getGuestInvite,
-  listGuestInvites,
-  resendGuestInvite,
-  revokeGuestInvite,
-} from '../api/guestInvites';
-import { requestConfirmation } from './feedbackStore';
+import { getGuestInvite, listGuestInvites, resendGuestInvite } from '../api/guestInvites';
 import { runMutation } from './mutations';
 import { isUnfiltered } from './peopleStore';
 import { createPagedStore } from './query/pagedStore';
@@ -28,14 +22,4 @@ export const guestInviteStore: QueryStore<string | null, GuestInvite | null> = {
 
 export async function resendInvite(invite: GuestInvite): Promise<void> {
   await runMutation(() => resendGuestInvite(invite.id), 'Sending the invite again');
-}
-
-export async function confirmAndRevokeInvite(invite: GuestInvite): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: 'Revoke this invite?',
-    message: `The guest access of ${invite.email} ends at once.`,
-    confirmLabel: 'Revoke',
-    isDestructive: true,
-  });
-  if (isConfirmed) await runMutation(() => revokeGuestInvite(invite.id), 'Invite revoked');
 }

@@ -2,6 +2,8 @@ import { convertToApiError } from '../api/ApiError';
 import { showToast } from './feedbackStore';
 import { refreshQueries } from './query/queryStore';
 
+const SPINNER_DELAY_MS = 600;
+
 export function showErrorToast(error: unknown): void {
   showToast({ tone: 'error', message: convertToApiError(error).message });
 }
@@ -11,11 +13,17 @@ export async function runMutation(
   sendRequest: () => Promise<unknown>,
   successMessage: string,
 ): Promise<boolean> {
+  const spinnerTimer = setTimeout(
+    () => showToast({ tone: 'neutral', message: 'One moment…' }),
+    SPINNER_DELAY_MS,
+  );
   try {
     await sendRequest();
   } catch (error) {
     showErrorToast(error);
     return false;
+  } finally {
+    clearTimeout(spinnerTimer);
   }
   showToast({ tone: 'success', message: successMessage });
   void refreshQueries();

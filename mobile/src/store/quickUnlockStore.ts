@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { getServices } from '../services';
 import type { Unsubscribe } from '../services/device';
 import { logError } from '../utils/errors';
-import { resolveConfirmation } from './feedbackStore';
+import { dismissScreenFeedback } from './feedbackStore';
 import { readCache, writeCache } from './query/persistentCache';
 import { onSessionStatus } from './sessionStore';
 
@@ -33,7 +33,7 @@ export function observeQuickUnlock(): Unsubscribe {
       lockTime = Math.min(lockTime, Date.now() + BACKGROUND_LOCK_TIMEOUT_MS);
     if (state !== 'active') return;
     if (Date.now() >= lockTime && useQuickUnlockStore.getState().status === 'unlocked') {
-      resolveConfirmation(false);
+      dismissScreenFeedback();
       useQuickUnlockStore.setState({ status: 'locked' });
     }
     lockTime = Infinity;

@@ -5,14 +5,23 @@ import { closeSocket, openSocket } from '../api/socket';
 import { getServices } from '../services';
 import type { Unsubscribe } from '../services/device';
 import { logError } from '../utils/errors';
-import { resolveConfirmation } from './feedbackStore';
+import { dismissScreenFeedback } from './feedbackStore';
 import { clearCache } from './query/persistentCache';
 import { clearQueries } from './query/queryStore';
 
 /** `keychainError` retains the stored token: it is read again when the app becomes active. */
 export type SessionStatus = 'restoring' | 'keychainError' | 'signedOut' | 'signedIn';
 
-export const useSessionStore = create<{ status: SessionStatus }>(() => ({ status: 'restoring' }));
+interface SessionState {
+  status: SessionStatus;
+  /** Whether the backend, rather than the user of this phone, ended the last session. */
+  wasRevoked: boolean;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'restoring',
+  wasRevoked: false,
+}));
 
 let pendingRestore: Promise<void> | null = null;
 
@@ -27,7 +36,10 @@ export function onSessionStatus(status: SessionStatus, listener: () => void): Un
 }
 
 function activateSession(token: string): void {
-  const credentials: Credentials = { token, onRevoked: () => clearSession().catch(logError) };
+  const credentials: Credentials = {
+    token,
+    onRevoked: () => clearSession({ wasRevoked: true }).catch(logError),
+  };
   setCredentials(credentials);
   openSocket(credentials);
   useSessionStore.setState({ status: 'signedIn' });
@@ -58,13 +70,13 @@ export async function startSession(token: string): Promise<void> {
 }
 
 /** Deletes the token and every cached row, image and file from the phone. */
-export async function clearSession(): Promise<void> {
+export async function clearSession({ wasRevoked = false } = {}): Promise<void> {
   const { tokenStorage, imageCache, files } = getServices();
   setCredentials(null);
   closeSocket();
   clearQueries();
-  resolveConfirmation(false);
-  useSessionStore.setState({ status: 'signedOut' });
+  dismissScreenFeedback();
+  useSessionStore.setState({ status: 'signedOut', wasRevoked });
   await Promise.all([
     tokenStorage.deleteToken(),
     clearCache(),

@@ -6,6 +6,9 @@ export const radii = { sm: 6, md: 14, lg: 20, xl: 24, xxl: 32, full: 999 } as co
 
 export const sizes = { touchTarget: 44, control: 48 } as const;
 
+/** `fixed` applies to text that does not scroll, such as headers, so that content retains its space. */
+export const maxFontScales = { content: 2, fixed: 1.4 } as const;
+
 export const typography = {
   title: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 30, fontWeight: '600' },

@@ -38,7 +38,7 @@ export interface HeadingNode {
 
 export type TreeNode = HeadingNode | SiteNode;
 
-function groupBySiteId<Item extends { siteId: string }>(items: Item[]): Map<string, Item[]> {
+export function groupBySiteId<Item extends { siteId: string }>(items: Item[]): Map<string, Item[]> {
   const itemsBySiteId = new Map<string, Item[]>();
   for (const item of items) {
     const siteItems = itemsBySiteId.get(item.siteId) ?? [];

@@ -16,3 +16,8 @@ export function matchesSearch(text: string, search: string): boolean {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
+
+/** Such as "Lobby, Gate" or "Lobby and 4 more", for a row whose detail view has the full list. */
+export function formatNameSummary(names: string[]): string {
+  return names.length <= 2 ? names.join(', ') : `${names[0]} and ${names.length - 1} more`;
+}

@@ -6,7 +6,7 @@ import { waitUntil } from '../../../../test/support/waitUntil';
 import { CallApp } from '../../../App';
 import { requestConfirmation, showToast } from '../../store/feedbackStore';
 import { buildEntrance, buildPage } from '../support/fixtures';
-import { fillField, launchSignedIn, pressButton, services } from '../support/testApp';
+import { fillField, launchSignedIn, navigateTo, pressButton, services } from '../support/testApp';
 import {
   emitRing,
   launchConnected,
@@ -62,7 +62,8 @@ describe('above the app', () => {
     expect(await screen.findByText('Delete account?')).toBeOnTheScreen();
   });
 
-  it('returns to a minimized call from the banner on Home', async () => {
+  it.each(['Tabs', 'Settings'])('returns to a minimized call from %s', async (routeName) => {
+    navigateTo(routeName);
     await startConversation();
     await pressButton('Minimise call');
     await screen.findByText('Call from Front door');

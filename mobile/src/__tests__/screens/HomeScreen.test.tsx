@@ -24,6 +24,14 @@ it('shows the specified empty state', async () => {
   expect(await screen.findByText('No entrances yet — ask your administrator.')).toBeOnTheScreen();
 });
 
+it('leads an admin with no entrances to Sites', async () => {
+  await launchSignedIn('admin');
+
+  await pressButton('Set up your property');
+
+  expect(await screen.findByRole('heading', { name: 'Sites' })).toBeOnTheScreen();
+});
+
 it('shows skeleton rows while the list loads', async () => {
   api.setResponse(entranceEndpoints.listEntrances, () => new Promise(() => {}));
 
@@ -101,6 +109,16 @@ it.each([
   await launchSignedIn('guest');
 
   expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+});
+
+it('refetches an entrance once its access has started', async () => {
+  setEntrances({ ...frontDoor, canUnlock: false, nextAccessAt: new Date().toISOString() });
+  await launchSignedIn('guest');
+  await screen.findByText(/^Access starts/);
+
+  setEntrances(frontDoor);
+
+  expect(await screen.findByText('Block A')).toBeOnTheScreen();
 });
 
 it('opens Entrance detail on a press', async () => {

@@ -165,7 +165,7 @@ describe('Guests', () => {
 
     await pressButton(/Gus Guest/);
 
-    await screen.findByText('Change times or entrances');
-    expect(screen.queryByText('Resend invite')).toBeNull();
+    await screen.findByLabelText('Change times or entrances');
+    expect(screen.queryByLabelText('Resend invite')).toBeNull();
   });
 });

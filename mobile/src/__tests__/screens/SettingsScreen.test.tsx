@@ -38,7 +38,7 @@ it('applies the dark theme', async () => {
 it('enables quick unlock', async () => {
   await openSettings();
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Quick unlock'), 'valueChange', true);
 
   await waitFor(() => expect(services.biometrics.isLockEnabled).toBe(true));
 });

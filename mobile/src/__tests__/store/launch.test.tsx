@@ -44,13 +44,13 @@ describe('a cold start with no connection', () => {
   });
 });
 
-it('returns to Sign-in when the backend rejects the token', async () => {
+it('returns to Sign-in, with the reason, when the backend rejects the token', async () => {
   api.setError(accountEndpoints.getAccount, 401, 'unauthenticated', 'Please sign in again.');
   await services.tokenStorage.writeToken('revoked-token');
 
   launchApp();
 
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  expect(await screen.findByText(/^This phone was signed out/)).toBeOnTheScreen();
 });
 
 it('stays signed in when the keychain is unreadable at launch', async () => {

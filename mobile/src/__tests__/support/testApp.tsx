@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@foyer/contract/account';
 import type { Role } from '@foyer/contract/roles';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { FakeServices } from '../../../../dev/fakes/FakeServices';
 import { App } from '../../../App';
 import { initializeApp } from '../../initializeApp';
@@ -57,6 +58,12 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Android only. It first runs the pending effects, because they add the listeners. */
+export async function pressHardwareBack() {
+  await act(async () => {});
+  DeviceEventEmitter.emit('hardwareBackPress');
 }
 
 export async function fillField(label: string, text: string) {

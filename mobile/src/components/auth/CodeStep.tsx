@@ -2,6 +2,7 @@ import { enrolmentCodeSchema } from '@foyer/contract/auth';
 import { useState, type ReactNode } from 'react';
 import { sendEnrolmentCode } from '../../api/auth';
 import { useAsyncActions } from '../../hooks/useAsyncActions';
+import { useBackButton } from '../../hooks/useBackButton';
 import { showToast } from '../../store/feedbackStore';
 import { offerToRevokeOtherPhones, prepareSetup } from '../../store/setupStore';
 import { enrolPasskey } from '../../store/signInActions';
@@ -18,6 +19,7 @@ interface Props {
 export function CodeStep({ email, onBack }: Props): ReactNode {
   const [code, setCode] = useState('');
   const { pendingAction, errorMessage, runAction } = useAsyncActions<'enrol' | 'resend'>();
+  useBackButton(onBack);
 
   async function createPasskey(): Promise<void> {
     await prepareSetup();

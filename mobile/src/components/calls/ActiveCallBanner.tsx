@@ -12,6 +12,7 @@ export function ActiveCallBanner(): ReactNode {
     <Banner
       tone="success"
       icon="phone-in-talk"
+      numberOfLines={2}
       message={`Call from ${entranceName}`}
       action={{ label: 'Return to call', onPress: () => setCallScreenMinimized(false) }}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radii, spacing, type Colors } from '../../theme/tokens';
+import { maxFontScales, radii, spacing, type Colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -43,7 +43,7 @@ export function CallButton({
           <Icon name={icon} color={iconColor} size={30} />
         )}
       </View>
-      <AppText variant="label" maxFontSizeMultiplier={1.4}>
+      <AppText variant="label" maxFontSizeMultiplier={maxFontScales.fixed}>
         {label}
       </AppText>
     </Touchable>

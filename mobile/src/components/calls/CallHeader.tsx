@@ -5,7 +5,7 @@ import {
   type CallPhase,
   type TrackedCall,
 } from '../../store/calls/callStore';
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import { getServerTime } from '../../utils/serverClock';
 import { formatDateTime } from '../../utils/time';
 import { AppText } from '../ui/AppText';
@@ -41,7 +41,12 @@ export function CallHeader({ trackedCall: { call, phase }, canMinimize }: Props)
           {phase === 'ended' ? formatDateTime(call.startedAt, call.timezone) : PHASE_LABELS[phase]}
           {isActive && call.answeredAt !== null && <ElapsedTime startTime={call.answeredAt} />}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.fixed}
+        >
           {call.entranceName}
         </AppText>
         <AppText variant="small" color="neutral" numberOfLines={2}>

@@ -5,7 +5,6 @@ import { callListStore } from '../../store/calls/callHistoryStore';
 import { isCallRinging } from '../../store/calls/callRules';
 import { usePagedQuery } from '../../store/query/pagedStore';
 import { getServerTime } from '../../utils/serverClock';
-import { ActiveCallBanner } from './ActiveCallBanner';
 import { CallRow } from './CallRow';
 
 function MonitoredCalls(): ReactNode {
@@ -14,15 +13,10 @@ function MonitoredCalls(): ReactNode {
     .map((call) => <CallRow key={call.id} call={call} />);
 }
 
-/** Shows a minimized call, and the ringing calls that staff can answer without being rung. */
+/** Shows the ringing calls that staff can answer without being rung. */
 export function LiveCallBanner(): ReactNode {
   const canMonitorCalls = useAccount().memberships.some(({ role }) =>
     hasPermission(role, 'calls:monitor'),
   );
-  return (
-    <>
-      <ActiveCallBanner />
-      {canMonitorCalls && <MonitoredCalls />}
-    </>
-  );
+  return canMonitorCalls && <MonitoredCalls />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
@@ -23,7 +23,12 @@ export function PicturePlaceholder({ icon, message, onRetry }: Props): ReactNode
       ) : (
         <ActivityIndicator color={colors.neutral} />
       )}
-      <AppText variant="label" color="neutral" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="label"
+        color="neutral"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.fixed}
+      >
         {message}
       </AppText>
       {onRetry && (

@@ -1,7 +1,7 @@
 import type { Controller } from '@foyer/contract/devices';
 import type { ReactNode } from 'react';
 import { releaseController } from '../../api/devices';
-import { useStackNavigation } from '../../navigation/stack';
+import { closeScreen, useStackNavigation } from '../../navigation/stack';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { runMutation } from '../../store/mutations';
 import { IconButton } from '../ui/IconButton';
@@ -25,7 +25,7 @@ export function ReleaseButton({ controller }: { controller: Controller }): React
     });
     if (!isConfirmed) return;
     const isReleased = await runMutation(() => releaseController(id), `${serial} released`);
-    if (isReleased && navigation.isFocused()) navigation.goBack();
+    if (isReleased) closeScreen(navigation);
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFieldRef } from '../../hooks/useInvalidFieldScroll';
 import { createStylesHook } from '../../theme/ThemeProvider';
 import { radii, sizes, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -17,8 +18,9 @@ export function Field({
   errorMessage,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const fieldRef = useFieldRef(errorMessage !== undefined);
   return (
-    <View style={useFieldStyles().field}>
+    <View ref={fieldRef} style={useFieldStyles().field}>
       <AppText variant="label">{label}</AppText>
       {children}
       {errorMessage !== undefined && (

@@ -1,20 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { FormSubmission } from '../../hooks/useApiForm';
+import { InvalidFieldsContext, useInvalidFieldScroll } from '../../hooks/useInvalidFieldScroll';
+import { closeScreen } from '../../navigation/stack';
 import { useConnectivityStore } from '../../store/connectivityStore';
-import { requestConfirmation } from '../../store/feedbackStore';
+import { requestConfirmation, type Confirmation } from '../../store/feedbackStore';
 import { runMutation } from '../../store/mutations';
+import { spacing } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import type { DestructiveAction } from '../ui/confirmationSheet';
 import { Screen } from '../ui/Screen';
 
-export interface DestructiveAction {
-  /** Such as "Delete site". */
-  label: string;
-  confirmation: { title: string; message: string; confirmLabel: string };
-  sendRequest(): Promise<unknown>;
-  successMessage: string;
-}
+const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 interface Props {
   title: string;
@@ -37,20 +42,15 @@ export function FormScreen({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const isConnected = useConnectivityStore((state) => state.isConnected);
+  const { invalidFields, scrollViewRef, contentRef } = useInvalidFieldScroll(form.submitCount);
   const isRecordRemoved = useRef(false);
 
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    const canLeave =
-      form.isSaved() ||
-      isRecordRemoved.current ||
-      (await requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you entered has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+  usePreventRemove(form.isDirty || form.isSubmitting, async ({ data }) => {
+    const isComplete = form.isSaved() || isRecordRemoved.current;
+    // A request that has been sent cannot be discarded, so the form stays open for its result.
+    if (form.isSubmitting && !isComplete) return;
+    if (isComplete || (await requestConfirmation(DISCARD_CONFIRMATION)))
+      navigation.dispatch(data.action);
   });
 
   async function runDestructiveAction({
@@ -60,16 +60,17 @@ export function FormScreen({
   }: DestructiveAction): Promise<void> {
     if (!(await requestConfirmation({ ...confirmation, isDestructive: true }))) return;
     isRecordRemoved.current = await runMutation(sendRequest, successMessage);
-    if (isRecordRemoved.current) navigation.goBack();
+    if (isRecordRemoved.current) closeScreen(navigation);
   }
 
   return (
     <Screen
       title={title}
       subtitle={subtitle}
+      scrollViewRef={scrollViewRef}
       footer={
         <>
-          {form.errorMessage !== null && <Banner tone="error" message={form.errorMessage} />}
+          {form.errorMessage !== undefined && <Banner tone="error" message={form.errorMessage} />}
           <Button
             label={submitLabel}
             isLoading={form.isSubmitting}
@@ -79,7 +80,9 @@ export function FormScreen({
         </>
       }
     >
-      {children}
+      <View ref={contentRef} style={styles.fields}>
+        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+      </View>
       {destructiveAction && (
         <Button
           label={destructiveAction.label}
@@ -92,3 +95,5 @@ export function FormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg } });

@@ -32,7 +32,7 @@ export function OptionRow({ option, role, isSelected, onPress }: OptionRowProps)
       <View style={styles.text}>
         <AppText>{option.label}</AppText>
         {option.caption !== undefined && (
-          <AppText variant="small" color="neutral">
+          <AppText variant="small" color="neutral" numberOfLines={3}>
             {option.caption}
           </AppText>
         )}

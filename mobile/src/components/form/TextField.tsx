@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
+import { maxFontScales } from '../../theme/tokens';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export const EMAIL_INPUT_PROPS = {
@@ -27,6 +28,8 @@ export function TextField({
     <Field label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
+        accessibilityHint={errorMessage ?? hint}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={useTheme().colors.neutral}
         {...inputProps}
         onChangeText={onChange}

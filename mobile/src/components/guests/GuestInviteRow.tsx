@@ -2,17 +2,19 @@ import type { DeliveryStatus } from '@foyer/contract/common';
 import type { GuestInvite, InviteState } from '@foyer/contract/guestInvites';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { revokeGuestInvite } from '../../api/guestInvites';
 import { useStackNavigation } from '../../navigation/stack';
-import { confirmAndRevokeInvite, resendInvite } from '../../store/guestInviteStore';
+import { resendInvite } from '../../store/guestInviteStore';
 import { spacing } from '../../theme/tokens';
 import { getServerTime } from '../../utils/serverClock';
+import { formatNameSummary } from '../../utils/text';
 import { formatDate, formatDateTime } from '../../utils/time';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
-import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
+import { DetailSheet } from '../ui/DetailSheet';
 import { ListItem } from '../ui/ListItem';
 import { Section } from '../ui/Section';
 
@@ -51,8 +53,47 @@ function GuestInviteSheet({
     navigation.navigate('GuestInviteForm', { inviteId });
   }
 
+  const revokeAction = {
+    label: 'Revoke invite',
+    confirmation: {
+      title: 'Revoke this invite?',
+      message: `The guest access of ${invite.email} ends at once.`,
+      confirmLabel: 'Revoke',
+    },
+    sendRequest: () => revokeGuestInvite(invite.id),
+    successMessage: 'Invite revoked',
+  };
+
   return (
-    <BottomSheet title={invite.name} onClose={onClose}>
+    <DetailSheet
+      title={invite.name}
+      footer={
+        invite.state !== 'revoked' && (
+          <View style={styles.actions}>
+            <Button
+              label="Change"
+              accessibilityLabel="Change times or entrances"
+              icon="pencil-outline"
+              variant="tonal"
+              style={styles.action}
+              onPress={() => closeAndRun(openForm)}
+            />
+            {canResend(invite) && (
+              <Button
+                label="Resend"
+                accessibilityLabel="Resend invite"
+                icon="email-outline"
+                variant="tonal"
+                style={styles.action}
+                onPress={() => closeAndRun(resendInvite)}
+              />
+            )}
+          </View>
+        )
+      }
+      destructiveAction={invite.state === 'revoked' ? undefined : revokeAction}
+      onClose={onClose}
+    >
       <Section>
         <DetailRow label="Email" value={invite.email} />
         <DetailRow label="Invite" value={DELIVERY_LABELS[invite.deliveryStatus]} />
@@ -60,29 +101,7 @@ function GuestInviteSheet({
         <DetailRow label="Valid from" value={formatDateTime(invite.validFrom, invite.timezone)} />
         <DetailRow label="Valid to" value={formatDateTime(invite.validTo, invite.timezone)} />
       </Section>
-      {invite.state !== 'revoked' && (
-        <View style={styles.actions}>
-          <Button
-            label="Change times or entrances"
-            variant="tonal"
-            onPress={() => closeAndRun(openForm)}
-          />
-          {canResend(invite) && (
-            <Button
-              label="Resend invite"
-              variant="tonal"
-              onPress={() => closeAndRun(resendInvite)}
-            />
-          )}
-          <Button
-            label="Revoke invite"
-            variant="tonal"
-            tone="error"
-            onPress={() => closeAndRun(confirmAndRevokeInvite)}
-          />
-        </View>
-      )}
-    </BottomSheet>
+    </DetailSheet>
   );
 }
 
@@ -96,7 +115,7 @@ export function GuestInviteRow({ invite }: { invite: GuestInvite }): ReactNode {
       <ListItem
         icon="account-clock-outline"
         title={invite.name}
-        caption={`${invite.entranceNames.join(', ')}\n${[...dates].join(' – ')}`}
+        caption={`${formatNameSummary(invite.entranceNames)}\n${[...dates].join(' – ')}`}
         trailing={<Badge {...STATE_BADGES[invite.state]} />}
         onPress={() => setIsOpen(true)}
       />
@@ -115,6 +134,7 @@ export function GuestInviteRow({ invite }: { invite: GuestInvite }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
   failure: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -74,7 +74,7 @@ export function FavouriteTile(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.md, padding: spacing.md },
+  tile: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   summary: { flexGrow: 1 },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 });

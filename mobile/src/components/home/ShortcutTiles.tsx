@@ -1,11 +1,10 @@
 import { hasPermission } from '@foyer/contract/roles';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/stack';
 import { useMembership } from '../../store/accountStore';
-import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
+import { TileGrid } from './TileGrid';
 
 export function ShortcutTiles(): ReactNode {
   const navigation = useStackNavigation();
@@ -28,9 +27,9 @@ export function ShortcutTiles(): ReactNode {
   const shortcuts = allShortcuts.filter((shortcut) => shortcut.isVisible);
   if (shortcuts.length === 0) return null;
   return (
-    <View style={styles.row}>
+    <TileGrid>
       {shortcuts.map(({ routeName, title, icon }) => (
-        <Card key={routeName} style={styles.tile}>
+        <Card key={routeName}>
           <ListItem
             title={title}
             icon={icon}
@@ -39,11 +38,6 @@ export function ShortcutTiles(): ReactNode {
           />
         </Card>
       ))}
-    </View>
+    </TileGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1 },
-});

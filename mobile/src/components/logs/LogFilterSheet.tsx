@@ -3,10 +3,10 @@ import type { SiteTree } from '@foyer/contract/sites';
 import { useState, type ReactNode } from 'react';
 import { getServerTime } from '../../utils/serverClock';
 import { convertToWallClock } from '../../utils/time';
-import { ENTRANCE_TYPES } from '../entrances/entranceLabels';
 import { Field } from '../form/Field';
 import { SelectField } from '../form/SelectField';
 import { WallClockInput } from '../form/WallClockInput';
+import { createEntranceOption, listEntranceChoices } from '../people/accessOptions';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -27,16 +27,10 @@ interface Props {
 }
 
 function listEntranceOptions(siteTree: SiteTree | undefined): Option<string | undefined>[] {
-  const { entrances = [], buildings = [], sites = [] } = siteTree ?? {};
-  const namesById = new Map([...sites, ...buildings].map(({ id, name }) => [id, name]));
+  const entrances = siteTree ? listEntranceChoices(siteTree) : [];
   return [
     { value: undefined, label: 'All entrances', icon: 'view-grid-outline' },
-    ...entrances.map(({ id, name, type, siteId, buildingId }) => ({
-      value: id,
-      label: name,
-      caption: `${namesById.get(buildingId)}, ${namesById.get(siteId)}`,
-      icon: ENTRANCE_TYPES[type].icon,
-    })),
+    ...entrances.map(createEntranceOption),
   ];
 }
 

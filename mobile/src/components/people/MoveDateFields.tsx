@@ -9,13 +9,13 @@ export function MoveDateFields({ form }: { form: PersonForm }): ReactNode {
       <DateField
         label="Move-in date"
         emptyLabel="Not set"
-        hint="Nothing opens or rings before this day"
+        hint="Nothing opens or rings before this day."
         {...useField(form, 'moveInDate')}
       />
       <DateField
         label="Move-out date"
         emptyLabel="Not set"
-        hint="Access, PINs and calls stop at the end of this day"
+        hint="Access, PINs and calls stop at the end of this day."
         {...useField(form, 'moveOutDate')}
       />
     </>

@@ -26,12 +26,17 @@ export function RoleFields({ form, sites }: { form: PersonForm; sites: Site[] })
   const scopeSiteIds = useField(form, 'scopeSiteIds');
   return (
     <>
-      <SelectField label="Role" hint={ROLE_CAPTIONS[role.value]} options={ROLE_OPTIONS} {...role} />
+      <SelectField
+        label="Role"
+        hint={`${ROLE_CAPTIONS[role.value]}.`}
+        options={ROLE_OPTIONS}
+        {...role}
+      />
       {isScopedRole(role.value) && (
         <MultiSelectField
           label="Sites"
           placeholder="No sites"
-          hint="They see only these sites"
+          hint="They see only these sites."
           options={sites.map((site) => ({ value: site.id, label: site.name }))}
           {...scopeSiteIds}
         />

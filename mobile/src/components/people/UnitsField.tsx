@@ -80,7 +80,7 @@ export function UnitsField({ form, person, tree }: Props): ReactNode {
         {...unitIds}
         label="Unit"
         placeholder="None"
-        hint="A call to this flat or office rings them, at entrances they can open"
+        hint="A call to this flat or office rings them, at entrances they can open."
         emptyMessage={query.data ? 'Add units to a building in Sites first.' : 'Loading…'}
         options={options}
         onChange={selectUnits}

@@ -1,5 +1,6 @@
 import type { Entrance } from '@foyer/contract/entrances';
 import type { SiteTree } from '@foyer/contract/sites';
+import { groupBySiteId } from '../../utils/siteTree';
 import { ENTRANCE_TYPES } from '../entrances/entranceLabels';
 import type { Option } from '../ui/options';
 
@@ -16,13 +17,12 @@ export interface GrantTarget extends Option<string> {
 
 export function listEntranceChoices({ sites, buildings, entrances }: SiteTree): EntranceChoice[] {
   const buildingNames = new Map(buildings.map(({ id, name }) => [id, name]));
+  const entrancesBySiteId = groupBySiteId(entrances);
   return sites.flatMap(({ id: siteId, name: siteName, timezone }) =>
-    entrances
-      .filter((entrance) => entrance.siteId === siteId)
-      .map((entrance) => {
-        const buildingName = buildingNames.get(entrance.buildingId) ?? '';
-        return { ...entrance, siteName, timezone, buildingName };
-      }),
+    (entrancesBySiteId.get(siteId) ?? []).map((entrance) => {
+      const buildingName = buildingNames.get(entrance.buildingId) ?? '';
+      return { ...entrance, siteName, timezone, buildingName };
+    }),
   );
 }
 
@@ -42,17 +42,16 @@ export function getSelectionTimezone(entrances: EntranceChoice[], selectedIds: s
 }
 
 export function listGrantTargets(tree: SiteTree): GrantTarget[] {
+  const groupsBySiteId = groupBySiteId(tree.entranceGroups);
   const groups = tree.sites.flatMap((site) =>
-    tree.entranceGroups
-      .filter((group) => group.siteId === site.id)
-      .map((group): GrantTarget => ({
-        value: group.id,
-        label: group.name,
-        caption: `Group · ${site.name}`,
-        icon: 'key-chain-variant',
-        field: 'entranceGroupId',
-        timezone: site.timezone,
-      })),
+    (groupsBySiteId.get(site.id) ?? []).map((group): GrantTarget => ({
+      value: group.id,
+      label: group.name,
+      caption: `Group · ${site.name}`,
+      icon: 'key-chain-variant',
+      field: 'entranceGroupId',
+      timezone: site.timezone,
+    })),
   );
   const entrances = listEntranceChoices(tree).map((entrance): GrantTarget => ({
     ...createEntranceOption(entrance),

@@ -1,10 +1,10 @@
 import type { CreatedPin } from '@foyer/contract/pins';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStackNavigation } from '../../navigation/stack';
+import { closeScreen, useStackNavigation } from '../../navigation/stack';
 import { getServices } from '../../services';
 import { showToast } from '../../store/feedbackStore';
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -31,23 +31,12 @@ export function CreatedPinView({ pin }: { pin: CreatedPin }): ReactNode {
       );
   }
 
+  // Done is not in the footer, where a double tap on "Create PIN" would reach it and lose the code.
   return (
-    <Screen title="PIN created" footer={<Button label="Done" onPress={navigation.goBack} />}>
-      <Card isPadded>
-        <AppText color="neutral" align="center">
-          {pin.label ?? pin.userName}
-        </AppText>
-        <AppText
-          variant="title"
-          color="primary"
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          aria-label={[...pin.code].join(' ')}
-          style={styles.code}
-        >
-          {pin.code}
-        </AppText>
+    <Screen
+      title="PIN created"
+      actions={<Button label="Done" variant="text" onPress={() => closeScreen(navigation)} />}
+      footer={
         <View style={styles.actions}>
           <Button
             label="Copy"
@@ -59,11 +48,28 @@ export function CreatedPinView({ pin }: { pin: CreatedPin }): ReactNode {
           <Button
             label="Share"
             icon="share-variant-outline"
-            variant="tonal"
             style={styles.action}
             onPress={sharePin}
           />
         </View>
+      }
+    >
+      <Card isPadded>
+        <AppText color="neutral" align="center">
+          {pin.label ?? pin.userName}
+        </AppText>
+        <AppText
+          variant="title"
+          color="primary"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={maxFontScales.fixed}
+          aria-label={[...pin.code].join(' ')}
+          style={styles.code}
+        >
+          {pin.code}
+        </AppText>
       </Card>
       <Banner
         tone="warning"
@@ -76,7 +82,7 @@ export function CreatedPinView({ pin }: { pin: CreatedPin }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: spacing.sm, paddingBottom: spacing.sm, fontVariant: ['tabular-nums'] },
+  code: { letterSpacing: spacing.sm, fontVariant: ['tabular-nums'] },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -1,12 +1,10 @@
 import type { Pin } from '@foyer/contract/pins';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../store/accountStore';
-import { requestConfirmation } from '../../store/feedbackStore';
-import { runMutation } from '../../store/mutations';
+import { formatNameSummary } from '../../utils/text';
 import { Badge } from '../ui/Badge';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { DetailSheet } from '../ui/DetailSheet';
 import { ListItem } from '../ui/ListItem';
 import { PinDetails } from './PinDetails';
 import { formatPinTime, PIN_BADGES } from './pinLabels';
@@ -22,20 +20,20 @@ export function PinRow({ pin, onRevoke }: Props): ReactNode {
   const title = pin.label ?? pin.userName;
   const captionLines = [
     pin.label !== null && pin.userId !== user.id && `Visitor of ${pin.userName}`,
-    pin.entranceNames.join(', '),
+    formatNameSummary(pin.entranceNames),
     formatPinTime(pin),
   ];
 
-  async function confirmRevocation(): Promise<void> {
-    setIsOpen(false);
-    const isConfirmed = await requestConfirmation({
+  const revokeAction = {
+    label: 'Revoke PIN',
+    confirmation: {
       title: 'Revoke this PIN?',
       message: `The PIN for ${title} stops working at once. This cannot be undone.`,
       confirmLabel: 'Revoke',
-      isDestructive: true,
-    });
-    if (isConfirmed) await runMutation(() => onRevoke(pin.id), 'PIN revoked');
-  }
+    },
+    sendRequest: () => onRevoke(pin.id),
+    successMessage: 'PIN revoked',
+  };
 
   return (
     <Card>
@@ -47,17 +45,13 @@ export function PinRow({ pin, onRevoke }: Props): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomSheet
+        <DetailSheet
           title={title}
+          destructiveAction={pin.revoked ? undefined : revokeAction}
           onClose={() => setIsOpen(false)}
-          footer={
-            !pin.revoked && (
-              <Button label="Revoke PIN" variant="tonal" tone="error" onPress={confirmRevocation} />
-            )
-          }
         >
           <PinDetails pin={pin} />
-        </BottomSheet>
+        </DetailSheet>
       )}
     </Card>
   );

@@ -37,6 +37,7 @@ export function SiteEntrancesField({ entrances, ...binding }: Props): ReactNode 
       )}
       <MultiSelectField
         label="Entrances"
+        emptyMessage="You have no entrances for a PIN to open yet."
         options={entrances
           .filter((entrance) => entrance.siteId === siteId)
           .map(createEntranceOption)}

@@ -22,7 +22,8 @@ async function confirmAccountDeletion(): Promise<void> {
     confirmLabel: 'Delete my account',
     isDestructive: true,
   });
-  if (isConfirmed) await runMutation(() => deleteAccount().then(clearSession), 'Account deleted');
+  if (isConfirmed)
+    await runMutation(() => deleteAccount().then(() => clearSession()), 'Account deleted');
 }
 
 export function AccountActions(): ReactNode {

@@ -3,6 +3,7 @@ import { useStackNavigation } from '../../navigation/stack';
 import { useCanReceiveCalls } from '../../store/accountStore';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { useRingRequirementStore } from '../../store/ringRequirementStore';
+import { ActiveCallBanner } from '../calls/ActiveCallBanner';
 import { Banner } from '../ui/Banner';
 
 function NotificationBanner(): ReactNode {
@@ -26,6 +27,7 @@ export function StatusBanners({ isRootScreen }: { isRootScreen: boolean }): Reac
   const isConnected = useConnectivityStore((state) => state.isConnected);
   return (
     <>
+      <ActiveCallBanner />
       {!isConnected && <Banner tone="warning" icon="cloud-off-outline" message="Offline" />}
       {isRootScreen && <NotificationBanner />}
     </>

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { typography, type Colors } from '../../theme/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { maxFontScales, typography, type Colors } from '../../theme/tokens';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -21,7 +19,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.content}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -8,15 +8,12 @@ interface Props {
   value: string;
 }
 
+/** A value that does not fit beside its label wraps below it. */
 export function DetailRow({ label, value }: Props): ReactNode {
   return (
     <View accessible style={styles.row}>
-      <AppText color="neutral" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText align="right" style={styles.value}>
-        {value}
-      </AppText>
+      <AppText color="neutral">{label}</AppText>
+      <AppText style={styles.value}>{value}</AppText>
     </View>
   );
 }
@@ -24,10 +21,11 @@ export function DetailRow({ label, value }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: spacing.lg,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  value: { maxWidth: '100%' },
 });

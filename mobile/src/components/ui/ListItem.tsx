@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing, type Tone } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+/** `trailing` and `action` wrap below the text if they would leave it narrower than this. */
+const MIN_TEXT_WIDTH = 92;
+const TEXT_INSET = sizes.touchTarget + 3 * spacing.md;
 
 interface Props {
   title: string;
@@ -17,6 +22,7 @@ interface Props {
   trailing?: ReactNode;
   /** A control beside the pressable area, where a screen reader can reach it separately. */
   action?: ReactNode;
+  /** A pressable row truncates its text, so it must lead to the full text. */
   onPress?(): void;
   onLongPress?(): void;
 }
@@ -32,20 +38,24 @@ export function ListItem({
   onPress,
   onLongPress,
 }: Props): ReactNode {
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const contentStyle = [styles.content, { flexBasis: TEXT_INSET + minTextWidth }];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {caption !== undefined && (
-          <AppText variant="small" color="neutral">
-            {caption}
+      <View style={styles.summary}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <AppText variant="bodyStrong" numberOfLines={onPress && 2}>
+            {title}
           </AppText>
-        )}
+          {caption?.split('\n').map((paragraph, index) => (
+            <AppText key={index} variant="small" color="neutral" numberOfLines={onPress && 3}>
+              {paragraph}
+            </AppText>
+          ))}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {onPress && trailing === undefined && !action && (
         <Icon name="chevron-right" color="neutral" />
       )}
@@ -54,11 +64,11 @@ export function ListItem({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={styles.content}>
+        <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -66,15 +76,23 @@ export function ListItem({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.control,
     padding: spacing.md,
   },
-  text: { flex: 1 },
-  action: { paddingRight: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  action: { paddingRight: spacing.md, paddingVertical: spacing.md },
 });

@@ -72,6 +72,7 @@ export function QueryList<Item extends { id: string }>({
       // By default FlashList holds the first visible row in position, which hides a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );

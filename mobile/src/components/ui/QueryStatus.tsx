@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { isAccessEnded } from '../../api/ApiError';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import type { QueryResult } from '../../store/query/queryStore';
 import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './SkeletonRows';
 
 /** Shows skeleton rows during the first load, and an error with Retry after a failed one. */
@@ -17,6 +19,16 @@ export function QueryStatus({ query }: { query: QueryResult<unknown> }): ReactNo
   }
 
   if (!query.error || isRetrying) return !hasData && <SkeletonRows />;
+  if (!hasData && isAccessEnded(query.error)) {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        tone="neutral"
+        title="No longer available"
+        message={query.error.message}
+      />
+    );
+  }
   // The Offline banner already explains why cached data is shown.
   if (hasData && !isConnected) return null;
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/ThemeProvider';
@@ -12,6 +12,7 @@ interface Props extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Pass false if `children` is a `QueryList`, which scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The frame of every screen: safe areas, header, status banners and keyboard avoidance. */
@@ -20,6 +21,7 @@ export function Screen({
   children,
   footer,
   isScrollable = true,
+  scrollViewRef,
   ...headerProps
 }: Props): ReactNode {
   const styles = useStyles();
@@ -33,6 +35,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >

@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { closeScreen } from '../../navigation/stack';
+import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -26,7 +27,7 @@ export function ScreenHeader({
         <IconButton
           icon={Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'}
           label="Back"
-          onPress={() => navigation?.goBack()}
+          onPress={() => navigation && closeScreen(navigation)}
         />
       )}
       <View style={styles.titles}>
@@ -34,12 +35,17 @@ export function ScreenHeader({
           role="heading"
           variant={variant === 'root' ? 'title' : 'subheading'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.fixed}
         >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="small" color="neutral" numberOfLines={1}>
+          <AppText
+            variant="small"
+            color="neutral"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.fixed}
+          >
             {subtitle}
           </AppText>
         )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '@foyer/contract/common';
 import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
-import { radii, sizes, spacing, typography } from '../../theme/tokens';
+import { maxFontScales, radii, sizes, spacing, typography } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChange }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxFontScales.content}
         style={styles.input}
       />
       {value !== '' && (

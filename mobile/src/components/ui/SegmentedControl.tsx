@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/ThemeProvider';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './options';
@@ -29,7 +29,13 @@ export function SegmentedControl<Value>({
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <Icon name={option.icon} color={color} size={18} />}
-            <AppText variant="label" color={color} align="center" style={styles.label}>
+            <AppText
+              variant="label"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.fixed}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>

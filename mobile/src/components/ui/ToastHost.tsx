@@ -25,6 +25,7 @@ export function ToastHost(): ReactNode {
       duration: SLIDE_DURATION_MS,
       useNativeDriver: true,
     }).start();
+    if (toast.tone === 'neutral') return;
     const timer = setTimeout(dismissToast, VISIBLE_DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, slideDistance, translateY]);
@@ -40,7 +41,7 @@ export function ToastHost(): ReactNode {
     <Animated.View
       style={[
         styles.toast,
-        toast.tone === 'success' && styles.nonInteractive,
+        toast.tone !== 'error' && styles.nonInteractive,
         { top, transform: [{ translateY }] },
       ]}
     >
@@ -48,6 +49,7 @@ export function ToastHost(): ReactNode {
         <Banner
           tone={toast.tone}
           message={toast.message}
+          isLoading={toast.tone === 'neutral'}
           action={toast.action && { label: toast.action.label, onPress: runAction }}
         />
       </Pressable>

@@ -1,10 +1,8 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand';
-import { convertToApiError, type ApiError } from '../../api/ApiError';
+import { convertToApiError, isAccessEnded, type ApiError } from '../../api/ApiError';
 import { logError } from '../../utils/errors';
 import { readCache, removeCache, writeCache } from './persistentCache';
-
-const ACCESS_ENDED_CODES = ['forbidden', 'not_found'];
 
 /** While both fields are empty, the first load is in progress. */
 export interface QueryState<Data> {
@@ -48,7 +46,7 @@ export class Query<Data> {
     } catch (cause) {
       if (loadNumber !== this.latestLoadNumber) return;
       const error = convertToApiError(cause);
-      if (ACCESS_ENDED_CODES.includes(error.code)) this.replaceState({ data: undefined, error });
+      if (isAccessEnded(error)) this.replaceState({ data: undefined, error });
       else this.store.setState({ error });
     }
   }
