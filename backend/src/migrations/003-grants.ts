@@ -9,7 +9,7 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text IMMUTABLE PARALLE
 
 -- search_text is also the sort key. The two spaces sort "Ann" before "Ann Lee" whatever the emails.
 ALTER TABLE memberships ADD COLUMN search_text text COLLATE "C" NOT NULL;
-CREATE INDEX ON memberships (org_id, search_text, id);
+CREATE INDEX ON memberships (org_id, search_text, id) INCLUDE (role);
 -- Every search scans the pending list, so it is kept small (in kB).
 CREATE INDEX ON memberships USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
@@ -80,6 +80,7 @@ CREATE TABLE pins (
     WHERE (NOT revoked AND uses_left IS DISTINCT FROM 0)
 );
 CREATE INDEX ON pins (code_hash);
+CREATE INDEX ON pins (created_at, id);
 CREATE INDEX ON pins (site_id, created_at, id);
 CREATE INDEX ON pins (membership_id);
 

@@ -47,8 +47,9 @@ CREATE FUNCTION get_tenancy_end(move_out_date date, site_timezone text) RETURNS 
   STABLE PARALLEL SAFE RETURN get_tenancy_start(move_out_date + 1, site_timezone);
 
 -- The sites where a member has a unit, a grant or an unrevoked PIN. It contains duplicates.
+-- LEFT JOIN lets PostgreSQL omit the lookup of the unit when a query does not read site_id.
 CREATE VIEW membership_sites AS
-  SELECT o.membership_id, u.site_id FROM unit_occupants o JOIN units u ON u.id = o.unit_id
+  SELECT o.membership_id, u.site_id FROM unit_occupants o LEFT JOIN units u ON u.id = o.unit_id
 UNION ALL
   SELECT g.membership_id, e.site_id FROM access_grants g JOIN entrances e ON e.id = g.entrance_id
 UNION ALL
@@ -56,8 +57,23 @@ UNION ALL
 UNION ALL
   SELECT membership_id, site_id FROM pins WHERE NOT revoked;
 
+-- When each grant would apply at each of its organisation's sites, whose timezones can differ.
+CREATE VIEW grant_periods AS
+  SELECT m.id AS membership_id, m.user_id, g.entrance_id, g.entrance_group_id, s.id AS site_id,
+    get_next_access_time(period.starts_at, period.ends_at, g.schedule, s.timezone) AS next_access_at, period.ends_at
+  FROM access_grants g
+  JOIN memberships m ON m.id = g.membership_id
+  JOIN sites s ON s.org_id = m.org_id
+  LEFT JOIN guest_invites i ON i.id = g.invite_id
+  CROSS JOIN LATERAL (SELECT
+    greatest(now(), g.valid_from, get_tenancy_start(m.move_in_date, s.timezone)) AS starts_at,
+    least(g.valid_to, get_tenancy_end(m.move_out_date, s.timezone)) AS ends_at
+  ) period
+  WHERE g.invite_id IS NULL OR (i.accepted_at IS NOT NULL AND i.revoked_at IS NULL);
+
 -- Who may open which entrance, and when: one row for each role or grant that gives access.
--- Access is current where next_access_at = now().
+-- Access is current where next_access_at = now(). Filter it with WHERE: PostgreSQL cannot pass a
+-- join condition into a UNION of joins, and would compute every row.
 CREATE VIEW entrance_access AS
   SELECT m.id AS membership_id, m.user_id, e.id AS entrance_id, e.site_id,
     now() AS next_access_at, NULL::timestamptz AS ends_at
@@ -66,24 +82,13 @@ CREATE VIEW entrance_access AS
   JOIN entrances e ON e.site_id = s.id
   WHERE m.role IN ('admin', 'operator')
 UNION ALL
-  SELECT m.id, m.user_id, e.id, e.site_id,
-    get_next_access_time(period.starts_at, period.ends_at, g.schedule, s.timezone), period.ends_at
-  FROM (
-    SELECT membership_id, entrance_id, invite_id, valid_from, valid_to, schedule
-    FROM access_grants WHERE entrance_id IS NOT NULL
-    UNION ALL
-    SELECT membership_id, member.entrance_id, invite_id, valid_from, valid_to, schedule
-    FROM access_grants JOIN entrance_group_members member USING (entrance_group_id)
-  ) g
-  JOIN memberships m ON m.id = g.membership_id
-  JOIN entrances e ON e.id = g.entrance_id
-  JOIN sites s ON s.id = e.site_id AND s.org_id = m.org_id
-  LEFT JOIN guest_invites i ON i.id = g.invite_id
-  CROSS JOIN LATERAL (SELECT
-    greatest(now(), g.valid_from, get_tenancy_start(m.move_in_date, s.timezone)) AS starts_at,
-    least(g.valid_to, get_tenancy_end(m.move_out_date, s.timezone)) AS ends_at
-  ) period
-  WHERE g.invite_id IS NULL OR (i.accepted_at IS NOT NULL AND i.revoked_at IS NULL);
+  SELECT membership_id, user_id, e.id, e.site_id, next_access_at, ends_at
+  FROM grant_periods g JOIN entrances e ON e.id = g.entrance_id AND e.site_id = g.site_id
+UNION ALL
+  SELECT membership_id, user_id, e.id, e.site_id, next_access_at, ends_at
+  FROM grant_periods g
+  JOIN entrance_group_members member USING (entrance_group_id)
+  JOIN entrances e ON e.id = member.entrance_id AND e.site_id = g.site_id;
 
 -- PL/pgSQL caches the query plan. Planning the view takes several times longer than running it.
 CREATE FUNCTION can_unlock(target_membership_id uuid, target_entrance_id uuid)

@@ -26,7 +26,7 @@ ALTER TABLE access_events SET (autovacuum_vacuum_scale_factor = 0.02);
 -- An incorrect keypad code has no user_id, so the constraint above does not deduplicate it.
 CREATE UNIQUE INDEX ON access_events (entrance_id, request_id) WHERE method = 'pin';
 CREATE INDEX ON access_events (pin_id, at) WHERE pin_id IS NOT NULL;
-CREATE INDEX ON access_events (org_id, timezone, result, at, id);
+CREATE INDEX ON access_events (org_id, timezone, result, at, id) INCLUDE (site_id);
 CREATE INDEX ON access_events (site_id, timezone, result, at, id);
 CREATE INDEX ON access_events (entrance_id, timezone, result, at, id);
 
@@ -53,7 +53,7 @@ CREATE TABLE camera_captures (
   trigger text COLLATE "C" NOT NULL CHECK (trigger IN ('call', 'unlock', 'denial', 'alarm')),
   at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX ON camera_captures (org_id, timezone, trigger, at, id);
+CREATE INDEX ON camera_captures (org_id, timezone, trigger, at, id) INCLUDE (site_id);
 CREATE INDEX ON camera_captures (site_id, timezone, trigger, at, id);
 CREATE INDEX ON camera_captures (entrance_id, timezone, trigger, at, id);
 CREATE INDEX ON camera_captures (camera_id);
@@ -72,5 +72,6 @@ CREATE TABLE audit_events (
   at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX ON audit_events (org_id, at, id);
+CREATE INDEX ON audit_events (org_id, subject_type, at, id);
 CREATE INDEX ON audit_events (actor_id);
 `;

@@ -30,8 +30,8 @@ CREATE TABLE calls (
   CHECK ((outcome IN ('answered', 'unlocked')) = (answered_at IS NOT NULL))
 );
 CREATE INDEX live_calls ON calls (started_at, id) WHERE ended_at IS NULL;
-CREATE INDEX ON calls (org_id, started_at, id);
-CREATE INDEX ON calls (site_id, started_at, id);
+CREATE INDEX ON calls (org_id, outcome, started_at, id);
+CREATE INDEX ON calls (site_id, outcome, started_at, id);
 CREATE INDEX ON calls (entrance_id);
 CREATE INDEX ON calls (unit_id) WHERE unit_id IS NOT NULL;
 CREATE INDEX ON calls (snapshot_id) WHERE snapshot_id IS NOT NULL;

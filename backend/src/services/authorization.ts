@@ -1,4 +1,5 @@
 import { hasPermission, isSiteInScope, type Permission } from '@foyer/contract/roles';
+import { Op } from 'sequelize';
 import { ForbiddenError, NotFoundError } from '../core/errors';
 import { Membership } from '../models/accounts';
 import { Site } from '../models/properties';
@@ -50,12 +51,14 @@ export async function listSiteStaffUserIds(
   const site = await Site.findByPk(siteId);
   if (!site) return [];
   const staff = await Membership.findAll({
-    where: { orgId: site.orgId, role: ['admin', 'operator', 'engineer'] },
+    where: {
+      orgId: site.orgId,
+      role: ['admin', 'operator', 'engineer'],
+      [Op.or]: [{ role: 'admin' }, { scopeSiteIds: { [Op.contains]: [siteId] } }],
+    },
+    attributes: ['userId', 'role'],
   });
   return staff
-    .filter(
-      (membership) =>
-        hasPermission(membership.role, permission) && isSiteInScope(membership, siteId),
-    )
+    .filter((membership) => hasPermission(membership.role, permission))
     .map((membership) => membership.userId);
 }

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createController, createMember } from '../../../test/support/factories';
 import { Camera, Controller } from '../../src/models/devices';
-import { emitToUsers } from '../../src/realtime/phoneEvents';
 import { markSilentControllersOffline } from '../../src/services/controllers/connections';
+import { flushEvents } from '../support/calls';
 import {
   createInstallation,
   getControllerStatus,
@@ -107,12 +107,33 @@ describe('status', () => {
     const engineer = await createMember(property, 'engineer', { scopeSiteIds: [] });
     const phone = await connectPhone(engineer);
 
+    await controller.sendHeartbeat({ hasActiveAlarm: true });
+
+    await flushEvents(phone);
+    expect(phone.listEvents('device:status')).toEqual([]);
+  });
+
+  it('is not emitted for an unchanged heartbeat in the same minute', async () => {
+    const { credentials, engineer, controller } = await createInstallation();
+    const phone = await connectPhone(engineer);
+    // A future lastSeen keeps the test independent of when the minute ends.
+    await setHeartbeatAge(credentials, -60_000);
+
     await controller.sendHeartbeat();
 
-    // A socket receives events in order, so this one would follow any device:status.
-    emitToUsers(backend.context, [engineer.userId], 'access:changed', {});
-    await phone.waitForEvent('access:changed');
+    await flushEvents(phone);
     expect(phone.listEvents('device:status')).toEqual([]);
+  });
+
+  it('is emitted for an unchanged heartbeat in a new minute', async () => {
+    const { credentials, engineer, controller } = await createInstallation();
+    const phone = await connectPhone(engineer);
+    await setHeartbeatAge(credentials, 60_000);
+
+    await controller.sendHeartbeat();
+
+    await flushEvents(phone);
+    expect(phone.listEvents('device:status').map(({ status }) => status)).toContain('online');
   });
 
   it('becomes offline after 25 s without a heartbeat on an open connection', async () => {

@@ -58,12 +58,12 @@ export async function listEntrances(
   query: PageQuery,
 ): Promise<Page<Entrance>> {
   const [position, name, id] = decodeCursor(sortKeySchema, query.cursor) ?? [null, null, null];
-  const sortKey = `coalesce(f.position, ${NON_FAVOURITE_POSITION}), lower(e.name), e.id`;
+  const sortKey = `coalesce(f.position, ${NON_FAVOURITE_POSITION}), e.name, e.id`;
   const rows = await selectRows<EntranceRow>(
     context,
     `${ENTRANCES_SQL}
      WHERE a.entrance_id IS NOT NULL
-       AND ($id::uuid IS NULL OR (${sortKey}) > ($position, lower($name), $id))
+       AND ($id::uuid IS NULL OR (${sortKey}) > ($position, $name, $id))
      ORDER BY ${sortKey} LIMIT $limit`,
     {
       userId,

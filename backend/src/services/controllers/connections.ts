@@ -2,6 +2,7 @@ import type { ReportPayload } from '@foyer/contract/controllerProtocol';
 import { HEARTBEAT_TIMEOUT_MS } from '@foyer/contract/timing';
 import { literal, Op } from 'sequelize';
 import type { AppContext } from '../../context';
+import { selectRows } from '../../core/database';
 import { hashToken } from '../../core/secrets';
 import { Controller } from '../../models/devices';
 import { syncCameras } from './cameraSync';
@@ -29,12 +30,40 @@ export async function authenticateController(
     : null;
 }
 
-/** A connection receives commands from its first heartbeat on. */
+// The app shows lastSeen to the minute, so a new minute counts as a change.
+const UNCHANGED_HEARTBEAT_SQL = `
+  UPDATE controllers SET last_seen = $lastSeen
+  WHERE id = $controllerId AND last_seen >= date_trunc('minute', $lastSeen::timestamptz)
+    AND (connection_count, connection_id, firmware, relays, reported_cameras, has_reported_alarm)
+      = ($connectionCount, $connectionId, $firmware, $relays, $cameras, $hasActiveAlarm)
+  RETURNING id`;
+
+/** Updates only `lastSeen`. Returns false, and stores nothing, if the heartbeat is a change. */
+async function recordUnchangedHeartbeat(
+  context: AppContext,
+  connection: ControllerConnection,
+  heartbeat: Heartbeat,
+): Promise<boolean> {
+  const rows = await selectRows(context, UNCHANGED_HEARTBEAT_SQL, {
+    ...connection,
+    ...heartbeat,
+    relays: JSON.stringify(heartbeat.relays),
+    cameras: JSON.stringify(heartbeat.cameras),
+    lastSeen: new Date(),
+  });
+  return rows.length > 0;
+}
+
+/** A connection receives commands from its first heartbeat on. Only a change is emitted. */
 export async function recordHeartbeat(
   context: AppContext,
-  { controllerId, connectionId, connectionCount }: ControllerConnection,
-  { firmware, relays, cameras, hasActiveAlarm }: Heartbeat,
+  connection: ControllerConnection,
+  heartbeat: Heartbeat,
 ): Promise<void> {
+  if (await recordUnchangedHeartbeat(context, connection, heartbeat)) return;
+
+  const { controllerId, connectionId, connectionCount } = connection;
+  const { firmware, relays, cameras, hasActiveAlarm } = heartbeat;
   const controller = await context.sequelize.transaction(async (transaction) => {
     const [, [updatedController]] = await Controller.update(
       {

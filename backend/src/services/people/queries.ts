@@ -30,7 +30,7 @@ const MEMBER_SITES_SQL = 'FROM membership_sites WHERE membership_id = m.id';
 // An operator sees residents with access at a site in scope, and residents with no access anywhere.
 const OPERATOR_CONDITION = `
   m.role = 'resident' AND (
-    m.id IN (SELECT membership_id FROM membership_sites WHERE site_id = ANY ($scopeSiteIds::uuid[]))
+    EXISTS (SELECT ${MEMBER_SITES_SQL} AND site_id = ANY ($scopeSiteIds::uuid[]))
     OR (cardinality($scopeSiteIds) > 0 AND NOT EXISTS (SELECT ${MEMBER_SITES_SQL}))
   )`;
 

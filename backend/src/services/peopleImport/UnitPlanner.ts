@@ -56,11 +56,17 @@ export function formatUnit(unit: UnitRecord): string {
 /** Matches rows to stored units, and plans the units that are missing. */
 export class UnitPlanner {
   readonly newUnits: UnitRecord[] = [];
+  private readonly storedUnitsByBuildingId = new Map<string, UnitRecord[]>();
   private readonly indexesByBuildingId = new Map<string, NameIndex<UnitRecord>>();
   private readonly unitsByDialCode = new Map<string, UnitRecord>();
 
   constructor(storedUnits: UnitRecord[]) {
-    for (const unit of storedUnits) this.indexUnit(unit);
+    for (const unit of storedUnits) {
+      const buildingUnits = this.storedUnitsByBuildingId.get(unit.buildingId) ?? [];
+      buildingUnits.push(unit);
+      this.storedUnitsByBuildingId.set(unit.buildingId, buildingUnits);
+      this.unitsByDialCode.set(getDialCodeKey(unit), unit);
+    }
   }
 
   /** `isCreated` is true only for the first row that names a missing unit. */
@@ -114,19 +120,17 @@ export class UnitPlanner {
         `${formatUnit(otherUnit)} already has the dial code ${unit.dialCode}. Give the new unit ${quoteCell(name)} its own in a Dial code column.`,
       );
     }
-    this.indexUnit(unit);
+    this.getIndex(unit.buildingId).addItem(unit);
+    this.unitsByDialCode.set(getDialCodeKey(unit), unit);
     this.newUnits.push(unit);
     return unit;
   }
 
-  private indexUnit(unit: UnitRecord): void {
-    this.getIndex(unit.buildingId).addItem(unit);
-    this.unitsByDialCode.set(getDialCodeKey(unit), unit);
-  }
-
+  /** Built on first use, because indexing every building's names would block the event loop. */
   private getIndex(buildingId: string): NameIndex<UnitRecord> {
     const index =
-      this.indexesByBuildingId.get(buildingId) ?? new NameIndex<UnitRecord>([], getUnitKey);
+      this.indexesByBuildingId.get(buildingId) ??
+      new NameIndex(this.storedUnitsByBuildingId.get(buildingId) ?? [], getUnitKey);
     this.indexesByBuildingId.set(buildingId, index);
     return index;
   }
