@@ -2,11 +2,12 @@ import { cpSync, readFileSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { createTestDirectory } from '../../test/support/createTestDirectory';
+import { HOUR_MS } from '../../test/support/time';
 import { CommandJournal } from '../src/relays/CommandJournal';
 import { createConnectorContext, startTestConnector } from './support/connectorContext';
 
 const commandId = '0b9f6c1e-5d0a-4c57-9a53-7f1f4c0de001';
-const HOUR_MS = 3_600_000;
 
 describe('relay:pulse', () => {
   it('pulses only the named relay, for pulseSeconds', async () => {
@@ -148,7 +149,7 @@ describe('relay:pulse', () => {
 
 describe('CommandJournal', () => {
   it('retains the newest 1,000 commands', async () => {
-    const { stateDirectory } = await createConnectorContext();
+    const stateDirectory = createTestDirectory();
     const journal = new CommandJournal(stateDirectory);
 
     await Promise.all(

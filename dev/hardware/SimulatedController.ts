@@ -1,10 +1,7 @@
-import { mkdtempSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { startConnector, type Connector } from '../../connector/src/connector';
 import type { Unsubscribe } from '../../connector/src/drivers/types';
+import { TemporaryDirectory } from '../../test/support/TemporaryDirectory';
 import { SimulatedCameraDriver } from './SimulatedCameraDriver';
 import { SimulatedInputDriver } from './SimulatedInputDriver';
 import type { PanelCallState } from './SimulatedPanelCall';
@@ -46,7 +43,7 @@ export interface SimulatedControllerState {
 
 /** The production connector on simulated drivers, with a control for each physical action. */
 export class SimulatedController {
-  private readonly stateDirectory = mkdtempSync(join(tmpdir(), 'foyer-controller-'));
+  private readonly stateDirectory = new TemporaryDirectory();
   private readonly inputs = new SimulatedInputDriver();
   private readonly panel: SimulatedPanelDriver;
   private readonly relays: Map<number, SimulatedRelayDriver>;
@@ -65,13 +62,13 @@ export class SimulatedController {
   /** Resolves after the first heartbeat, or the first failed connection attempt. Idempotent. */
   start(): Promise<void> {
     const { backendUrl, serial, secret, logger } = this.options;
-    const { stateDirectory, panel, relays, cameras, inputs } = this;
+    const { panel, relays, cameras, inputs } = this;
     return this.enqueueTransition(async () => {
       this.connector ??= await startConnector({
         backendUrl,
         serial,
         secret,
-        stateDirectory,
+        stateDirectory: this.stateDirectory.path,
         drivers: { panel, relays, cameras, inputs },
         logger,
         mediaAddress: '127.0.0.1',
@@ -90,7 +87,7 @@ export class SimulatedController {
 
   async dispose(): Promise<void> {
     await this.stop();
-    await rm(this.stateDirectory, { recursive: true, force: true });
+    this.stateDirectory.dispose();
   }
 
   pressCallButton(relay: number, dialCode: string | null): void {

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { expect, test as baseTest } from '@playwright/test';
-import { findFreePort } from '../../connector/tests/drivers/support/findFreePort';
 import { createTemporaryDatabase } from '../../dev/server/database';
+import { findFreePort } from '../support/findFreePort';
 import { openTab, pressButton } from './actions';
 
 /** Runs what `npm run dev` runs, on free ports. */

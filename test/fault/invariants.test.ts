@@ -4,12 +4,9 @@ import { Call } from '../../backend/src/models/calls';
 import { GuestInvite } from '../../backend/src/models/grants';
 import { AccessEvent } from '../../backend/src/models/logs';
 import { createSequelize, selectRows } from '../../backend/src/core/database';
-import {
-  connectControllerTo,
-  connectPhoneTo,
-  postUnlockTo,
-} from '../../backend/tests/support/cluster';
 import { sendCallStart } from '../../backend/tests/support/calls';
+import { connectController, connectPhone } from '../../backend/tests/support/testBackend';
+import { postUnlock } from '../../backend/tests/support/unlock';
 import { createTemporaryDatabase } from '../../dev/server/database';
 import { BackendProcess } from '../support/BackendProcess';
 import { Cluster } from './support/Cluster';
@@ -125,16 +122,16 @@ describe('a pg_dump of that database, restored into an empty one', () => {
 
   it('unlocks with an existing session and controller', async () => {
     const [{ controller, admin, entrance }] = cluster.sites;
-    await connectControllerTo(node, controller);
+    await connectController(controller, node);
 
-    expect((await postUnlockTo(node, admin, entrance)).body.result).toBe('granted');
+    expect((await postUnlock(admin, entrance, {}, node)).body.result).toBe('granted');
   });
 
   it('rings an existing session', async () => {
     const [{ controller, admin }] = cluster.sites;
-    const phone = await connectPhoneTo(node, admin);
+    const phone = await connectPhone(admin, node);
 
-    await sendCallStart(await connectControllerTo(node, controller));
+    await sendCallStart(await connectController(controller, node));
 
     expect(await phone.waitForEvent('call:ring')).toMatchObject({ entranceName: 'Front door' });
   });

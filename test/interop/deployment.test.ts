@@ -1,12 +1,12 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { appendFileSync, cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { appendFileSync, cpSync, mkdirSync, readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PUSH_PING_INTERVAL_MS } from '@foyer/contract/push';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { routes } from '../../backend/src/api/v1';
 import { loadConfig } from '../../backend/src/config';
+import { createTestDirectory } from '../support/createTestDirectory';
 
 const SECRETS = `PIN_SECRET=${'p'.repeat(32)}\nTURN_SECRET=${'t'.repeat(32)}\n`;
 
@@ -14,8 +14,7 @@ const nginxConfig = readFileSync('nginx/nginx.conf', 'utf8');
 
 /** Copies the deployment files, so that a developer's own .env and certificates are not used. */
 function createDeploymentDirectory(secrets = SECRETS) {
-  const directory = mkdtempSync(join(tmpdir(), 'foyer-deployment-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = createTestDirectory();
   cpSync('docker-compose.yml', join(directory, 'docker-compose.yml'));
   cpSync('nginx/nginx.conf', join(directory, 'nginx.conf'));
   cpSync('.env.example', join(directory, '.env'));

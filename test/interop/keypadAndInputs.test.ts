@@ -1,9 +1,9 @@
 import request from 'supertest';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { DeviceEvent } from '../../backend/src/models/devices';
-import { findFreePort } from '../../connector/tests/drivers/support/findFreePort';
 import { startTemporaryBackend, type LocalBackend } from '../../dev/server/localBackend';
 import { createMember } from '../support/factories';
+import { findFreePort } from '../support/findFreePort';
 import { waitUntil } from '../support/waitUntil';
 import { startBaresip } from './support/baresip';
 import { PULSE_REQUEST, startSite } from './support/site';

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { PANEL_PASSWORD } from '../../connector/tests/drivers/support/FakePanel';
-import { findFreePort } from '../../connector/tests/drivers/support/findFreePort';
 import { createRecordingLogger } from '../../connector/tests/drivers/support/fixtures';
 import { createSipSection } from '../../connector/tests/drivers/support/sipContext';
 import { sipConfigSchema } from '../../connector/src/drivers/sip/config';
 import { SipPanelDriver } from '../../connector/src/drivers/sip/SipPanelDriver';
 import { startTestConnector } from '../../connector/tests/support/connectorContext';
+import { findFreePort } from '../support/findFreePort';
 import { waitUntil } from '../support/waitUntil';
 import { Program } from './support/Program';
 

@@ -1,10 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { TemporaryDirectory } from '../support/TemporaryDirectory';
 import { listFiles, listMatches, readText, runReactNativeCli } from './support/projectFiles';
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'foyer-codegen-'));
+const outputDirectory = new TemporaryDirectory();
 const { codegenConfig } = JSON.parse(readText('package.json'));
 
 function listModuleNames(platformSuffix: string) {
@@ -25,16 +24,16 @@ function listObjectiveCMethods(source: string) {
 }
 
 beforeAll(
-  () => runReactNativeCli('codegen', '--platform', 'all', '--outputPath', outputDirectory),
+  () => runReactNativeCli('codegen', '--platform', 'all', '--outputPath', outputDirectory.path),
   120_000,
 );
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
+afterAll(() => outputDirectory.dispose());
 
 it.each(listModuleNames('Android'))(
   'Kotlin overrides every generated method of %s',
   (moduleName) => {
     const specName = `Native${moduleName}Spec`;
-    const [javaPath] = listFiles(`${outputDirectory}/android/app/build`, `${specName}.java`);
+    const [javaPath] = listFiles(`${outputDirectory.path}/android/app/build`, `${specName}.java`);
     const kotlinSource = listFiles('android/app', '.kt')
       .map(readText)
       .find((source) => source.includes(`${specName}(`));
@@ -64,7 +63,7 @@ it.each(listModuleNames('Android'))('FoyerPackage registers %s', (moduleName) =>
 it.each(listModuleNames('IOS'))(
   'the registered provider of %s implements every generated method',
   (moduleName) => {
-    const [headerPath] = listFiles(`${outputDirectory}/build`, `${codegenConfig.name}.h`);
+    const [headerPath] = listFiles(`${outputDirectory.path}/build`, `${codegenConfig.name}.h`);
     const [protocol] = listMatches(
       readText(headerPath),
       new RegExp(`@protocol Native${moduleName}Spec(.*?)@end`, 'gs'),

@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createConnectMiddleware } from 'metro';
 import { expect, it, onTestFinished } from 'vitest';
 import { createMetroConfig } from '../../mobile/createMetroConfig.js';
+import { listenOnLoopback } from '../support/listenOnLoopback';
 import { REPOSITORY_ROOT } from './support/projectFiles';
 
 const IMAGE_PATH = 'node_modules/@react-navigation/elements/lib/module/assets/back-icon-mask.png';
@@ -20,8 +20,7 @@ async function startMetro(projectDirectory: string) {
     server.close();
     await metro.end();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return `http://127.0.0.1:${server.address().port}`;
+  return listenOnLoopback(server);
 }
 
 it.each([

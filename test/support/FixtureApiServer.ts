@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { FieldError } from '@foyer/contract/common';
 import {
   API_PREFIX,
@@ -10,6 +8,7 @@ import {
   type ResponseBody,
 } from '@foyer/contract/endpoint';
 import express, { Router, type Request, type Response } from 'express';
+import { listenOnLoopback } from './listenOnLoopback';
 
 type Responder = (request: object, response: Response) => unknown;
 
@@ -25,9 +24,8 @@ export class FixtureApiServer {
   private readonly responders = new Map<Endpoint, Responder>();
   private readonly requests: { endpoint: Endpoint; parts: object }[] = [];
 
-  async start() {
-    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
-    return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
+  start() {
+    return listenOnLoopback(this.httpServer);
   }
 
   /** `body` may be a function of the request, and may return a promise to delay the response. */

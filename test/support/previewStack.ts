@@ -1,25 +1,23 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { BrowserContext, Page } from '@playwright/test';
 import { startTemporaryBackend } from '../../dev/server/localBackend';
 import { startBuiltPreview } from '../../dev/server/previewServer';
 import { createTestPasskey } from '../../dev/server/softwareAuthenticator';
+import { TemporaryDirectory } from './TemporaryDirectory';
 
 export type PreviewStack = Awaited<ReturnType<typeof startPreviewStack>>;
 
 /** The production backend on an empty database, and the app built for Chromium. */
 export async function startPreviewStack(settings: Record<string, string> = {}) {
   const backend = await startTemporaryBackend(settings);
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'foyer-preview-'));
-  const preview = await startBuiltPreview({ backendUrl: backend.url }, outputDirectory);
+  const outputDirectory = new TemporaryDirectory();
+  const preview = await startBuiltPreview({ backendUrl: backend.url }, outputDirectory.path);
   return {
     backend,
     previewUrl: preview.url,
     async stop() {
       await backend.stop();
       await preview.stop();
-      await rm(outputDirectory, { recursive: true });
+      outputDirectory.dispose();
     },
   };
 }

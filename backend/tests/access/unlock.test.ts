@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/factories';
 import { AccessGrant } from '../../src/models/grants';
 import { AccessEvent } from '../../src/models/logs';
-import { EntranceGroup, EntranceGroupMember } from '../../src/models/properties';
+import { createEntranceGroup } from '../support/sites';
 import { setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance, listEventResults, postUnlock } from '../support/unlock';
 
@@ -80,8 +80,7 @@ describe('access', () => {
   it('is granted through an entrance group', async () => {
     const { property, entrance } = await createOnlineEntrance();
     const resident = await createMember(property, 'resident');
-    const group = await EntranceGroup.create({ siteId: property.siteId, name: 'Shared doors' });
-    await EntranceGroupMember.create({ entranceGroupId: group.id, entranceId: entrance.id });
+    const group = await createEntranceGroup(property, [entrance.id]);
     await AccessGrant.create({ membershipId: resident.membershipId, entranceGroupId: group.id });
 
     const response = await postUnlock(resident, entrance);

@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { SimulatedController } from '../../../dev/hardware/SimulatedController';
 import { createMember, createWiredEntrance } from '../../../test/support/factories';
+import { getRelativeTime } from '../../../test/support/time';
 import { AccessGrant } from '../../src/models/grants';
 import { AccessEvent } from '../../src/models/logs';
 import { backend, setUpBackend } from '../support/testBackend';
@@ -136,7 +137,7 @@ it('sends no relay command for a request whose sentAt is five minutes old', asyn
   const { resident, entrance, controller } = await createOnlineEntrance();
 
   const response = await postUnlock(resident, entrance, {
-    sentAt: new Date(Date.now() - 300_000).toISOString(),
+    sentAt: getRelativeTime(-300_000),
   });
 
   expect(response.body.error.code).toBe('request_expired');

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMember, createProperty } from '../../../test/support/factories';
 import { User } from '../../src/models/accounts';
 import { Session } from '../../src/models/credentials';
+import { setSessionAge } from '../support/sessions';
 import { enrolPhone } from '../support/signIn';
 import { connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 
@@ -31,10 +31,7 @@ it.each([
   [360, 200],
   [370, 401],
 ])('after %i days without use, a request returns %i', async (dayCount, expectedStatus) => {
-  await Session.update(
-    { lastUsedAt: dayjs().subtract(dayCount, 'days').toDate() },
-    { where: { userId: resident.userId } },
-  );
+  await setSessionAge(resident, dayCount);
 
   expect(await getAccountStatus(resident)).toBe(expectedStatus);
 });

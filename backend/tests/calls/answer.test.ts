@@ -4,12 +4,12 @@ import { AccessGrant } from '../../src/models/grants';
 import {
   createAnsweredCall,
   createRingingCall,
-  createSecondSession,
   flushEvents,
   getCallState,
   sendCallRequest,
   startCall,
 } from '../support/calls';
+import { createSecondSession } from '../support/sessions';
 import { connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance } from '../support/unlock';
 

@@ -6,10 +6,10 @@ import { Building, Site, UnitOccupant } from '../../src/models/properties';
 import {
   createAnsweredCall,
   createRingingCall,
-  createSecondSession,
   sendCallRequest,
   startCall,
 } from '../support/calls';
+import { createSecondSession } from '../support/sessions';
 import { connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance } from '../support/unlock';
 

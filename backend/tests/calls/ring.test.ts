@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { callSchema } from '@foyer/contract/calls';
 import { describe, expect, it } from 'vitest';
 import { createMember, createUnit } from '../../../test/support/factories';
+import { getRelativeTime } from '../../../test/support/time';
 import { Call } from '../../src/models/calls';
-import { Camera } from '../../src/models/devices';
 import { AccessGrant } from '../../src/models/grants';
 import {
   createAnsweredCall,
@@ -14,6 +14,7 @@ import {
   sendCallStart,
   startCall,
 } from '../support/calls';
+import { createCameraEntrance } from '../support/cameras';
 import { connectController, connectPhone, setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance } from '../support/unlock';
 
@@ -41,14 +42,7 @@ describe('a new call', () => {
   });
 
   it("requests a capture from the entrance's camera", async () => {
-    const { controller, credentials, entrance } = await createOnlineEntrance();
-    await controller.sendHeartbeat({ cameras: [{ key: 'porch', name: 'Porch', isOnline: true }] });
-    const camera = await Camera.findOne({
-      where: { controllerId: credentials.id },
-      rejectOnEmpty: true,
-    });
-    await entrance.update({ cameraId: camera.id });
-    controller.commandHandlers['camera:snapshot'] = () => ({});
+    const { controller } = await createCameraEntrance();
 
     await startCall(controller);
 
@@ -59,7 +53,7 @@ describe('a new call', () => {
     const { controller } = await createOnlineEntrance();
 
     const response = await sendCallStart(controller, {
-      sentAt: new Date(Date.now() - 11_000).toISOString(),
+      sentAt: getRelativeTime(-11_000),
     });
 
     expect(response.error.code).toBe('request_expired');

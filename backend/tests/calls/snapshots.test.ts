@@ -2,15 +2,14 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createMember, createProperty } from '../../../test/support/factories';
+import { createJpeg } from '../../../test/support/logFactories';
 import { Image } from '../../src/models/logs';
 import { createRingingCall, startCall } from '../support/calls';
 import { requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();
 
-const jpeg = await sharp({ create: { width: 640, height: 480, channels: 3, background: 'navy' } })
-  .jpeg()
-  .toBuffer();
+const jpeg = await createJpeg(640, 480);
 
 function sendSnapshot(controller, { sessionId }, content = jpeg) {
   return controller.sendReport('call:snapshot', {

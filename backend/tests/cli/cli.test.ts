@@ -1,7 +1,7 @@
-import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createTestDirectory } from '../../../test/support/createTestDirectory';
 import { createController } from '../../../test/support/factories';
 import { runCli } from '../../../test/support/runCli';
 import { Membership } from '../../src/models/accounts';
@@ -18,12 +18,6 @@ function runCommand(...args: string[]) {
 
 function provisionSerial(serial: string, ...args: string[]) {
   return runCommand('provision-controller', '--serial', serial, '--model', 'Connector', ...args);
-}
-
-async function createOutputDirectory() {
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'foyer-cli-'));
-  onTestFinished(() => rm(outputDirectory, { recursive: true }));
-  return outputDirectory;
 }
 
 it('prints the usage for an unknown command', async () => {
@@ -69,7 +63,7 @@ describe('provision-controller', () => {
 
   it('rejects an existing serial and preserves its label file', async () => {
     const { serial } = await createController({ siteId: null });
-    const labelFile = join(await createOutputDirectory(), 'label.png');
+    const labelFile = join(createTestDirectory(), 'label.png');
     await writeFile(labelFile, 'original');
 
     const { stderr } = await provisionSerial(serial, '--label-file', labelFile);
@@ -80,7 +74,7 @@ describe('provision-controller', () => {
 
   it('leaves no label file after a failure', async () => {
     const { serial } = await createController({ siteId: null });
-    const outputDirectory = await createOutputDirectory();
+    const outputDirectory = createTestDirectory();
 
     await provisionSerial(serial, '--label-file', join(outputDirectory, 'label.png'));
 
@@ -88,7 +82,7 @@ describe('provision-controller', () => {
   });
 
   it('provisions nothing if the label file cannot be written', async () => {
-    const labelFile = join(await createOutputDirectory(), 'missing', 'label.png');
+    const labelFile = join(createTestDirectory(), 'missing', 'label.png');
 
     const { stderr } = await provisionSerial('FC-200', '--label-file', labelFile);
 

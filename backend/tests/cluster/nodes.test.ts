@@ -3,16 +3,21 @@ import { startDatabaseOutage } from '../../../test/support/databaseFaults';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { emitToUsers } from '../../src/realtime/phoneEvents';
 import {
-  connectPushSocket,
   getCallState,
   issuePushToken,
   sendCallRequest,
   sendCallUnlock,
   startCall,
 } from '../support/calls';
-import { connectPhoneTo, postTo, postUnlockTo, startNode } from '../support/cluster';
-import { backend, requestAs, setUpBackend } from '../support/testBackend';
-import { createOnlineEntrance } from '../support/unlock';
+import { startNode } from '../support/cluster';
+import {
+  backend,
+  connectPhone,
+  connectPushSocket,
+  requestAs,
+  setUpBackend,
+} from '../support/testBackend';
+import { createOnlineEntrance, postUnlock } from '../support/unlock';
 import { createLogger } from '../../src/core/logger';
 
 // The controller connects to `backend`, which is the third node.
@@ -27,11 +32,8 @@ afterAll(() => Promise.all([phoneNode.stop(), pushNode.stop()]));
 
 async function connectThreeNodes() {
   const fixtures = await createOnlineEntrance();
-  const phone = await connectPhoneTo(phoneNode, fixtures.resident);
-  const pushConnection = await connectPushSocket(
-    await issuePushToken(fixtures.resident),
-    pushNode.url,
-  );
+  const phone = await connectPhone(fixtures.resident, phoneNode);
+  const pushConnection = await connectPushSocket(await issuePushToken(fixtures.resident), pushNode);
   return { ...fixtures, phone, pushConnection };
 }
 
@@ -59,7 +61,10 @@ describe('a phone, a push connection and a controller on three nodes', () => {
       pushConnection.waitForEvent('push:message'),
       phone.waitForEvent('call:ring'),
     ]);
-    await postTo(phoneNode, resident, `/media/calls/${call.id}`, { sdp: 'fake-offer' }).expect(201);
+    await requestAs(resident, phoneNode)
+      .post(`/media/calls/${call.id}`)
+      .send({ sdp: 'fake-offer' })
+      .expect(201);
     await sendCallRequest(phone, 'call:answer', call);
     await sendCallUnlock(phone, call);
     await controller.waitForEvent('call:door-open');
@@ -74,9 +79,12 @@ describe('a phone, a push connection and a controller on three nodes', () => {
     const { controller, resident } = await connectThreeNodes();
     const call = await startCall(controller);
 
-    await postTo(phoneNode, resident, `/media/calls/${call.id}`, {
-      sdp: 'a'.repeat(20_000),
-    }).expect(201);
+    await requestAs(resident, phoneNode)
+      .post(`/media/calls/${call.id}`)
+      .send({
+        sdp: 'a'.repeat(20_000),
+      })
+      .expect(201);
 
     expect((await controller.waitForEvent('media:open')).sdp).toHaveLength(20_000);
   });
@@ -96,7 +104,7 @@ describe('the sign-in rate limit', () => {
   it('counts the attempts of all nodes together', async () => {
     const { resident } = await createOnlineEntrance();
     const postSignIn = (node) =>
-      postTo(node, resident, '/auth/passkey/options', { email: resident.email });
+      requestAs(resident, node).post('/auth/passkey/options').send({ email: resident.email });
     await Promise.all(Array.from({ length: 30 }, () => postSignIn(phoneNode)));
 
     expect((await postSignIn(pushNode)).status).toBe(429);
@@ -113,7 +121,7 @@ describe('a database outage', () => {
     await interruptDatabase();
     const { resident, entrance } = await createOnlineEntrance();
 
-    expect((await postUnlockTo(phoneNode, resident, entrance)).body.result).toBe('granted');
+    expect((await postUnlock(resident, entrance, {}, phoneNode)).body.result).toBe('granted');
   });
 
   it('makes a phone that missed an event reconnect', async () => {

@@ -2,8 +2,9 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createMember, createWiredEntrance } from '../../../test/support/factories';
 import { Call } from '../../src/models/calls';
 import { getCallState, startCall } from '../support/calls';
-import { connectControllerTo, connectPhoneTo, postUnlockTo, startNode } from '../support/cluster';
-import { backend, setUpBackend } from '../support/testBackend';
+import { startNode } from '../support/cluster';
+import { backend, connectController, connectPhone, setUpBackend } from '../support/testBackend';
+import { postUnlock } from '../support/unlock';
 
 setUpBackend();
 
@@ -14,7 +15,7 @@ async function startNodeWithController() {
   });
   const { property, entrance, controller: credentials } = await createWiredEntrance();
   const admin = await createMember(property, 'admin');
-  return { node, entrance, admin, controller: await connectControllerTo(node, credentials) };
+  return { node, entrance, admin, controller: await connectController(credentials, node) };
 }
 
 describe('SIGTERM', { timeout: 90_000 }, () => {
@@ -32,7 +33,7 @@ describe('SIGTERM', { timeout: 90_000 }, () => {
         return { status: 'pulsed' };
       };
 
-      const response = await postUnlockTo(getRequestNode(node), admin, entrance);
+      const response = await postUnlock(admin, entrance, {}, getRequestNode(node));
 
       expect(response.body.result).toBe('granted');
       expect(await node.stop()).toBe(0);
@@ -43,7 +44,7 @@ describe('SIGTERM', { timeout: 90_000 }, () => {
     const { node, admin, controller } = await startNodeWithController();
     const call = await startCall(controller);
     await node.stop();
-    const phone = await connectPhoneTo(backend, admin);
+    const phone = await connectPhone(admin);
     const stateAfterShutdown = await getCallState(call);
 
     await Call.update({ ringDeadline: new Date() }, { where: { id: call.id } });

@@ -1,15 +1,13 @@
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createController, createMember, createProperty } from '../../../test/support/factories';
 import { Controller, DeviceEvent } from '../../src/models/devices';
 import { CameraCapture } from '../../src/models/logs';
 import { recordDeviceEvent } from '../../src/services/devices/deviceEvents';
+import { createCameraEntrance } from '../support/cameras';
 import {
   buildDeviceEvent,
   createInstallation,
   getControllerStatus,
-  listControllerCameras,
-  LOBBY_CAMERA,
   postClaim,
 } from '../support/devices';
 import { createAdministeredProperty } from '../support/sites';
@@ -67,13 +65,7 @@ describe('device:event', () => {
     ['an alarm at another relay', { relay: 2 }, []],
     ['an alarm that an outage delayed', { at: '2020-01-01T00:00:00Z' }, []],
   ])('for %s with %j stores the captures %j', async (_description, fields, expectedTriggers) => {
-    const { controller, credentials, entrance } = await createInstallation();
-    const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
-      .jpeg()
-      .toBuffer();
-    controller.commandHandlers['camera:snapshot'] = () => ({ jpegBase64: jpeg.toString('base64') });
-    await controller.sendHeartbeat({ cameras: [LOBBY_CAMERA] });
-    await entrance.update({ cameraId: (await listControllerCameras(credentials))[0].id });
+    const { controller, entrance } = await createCameraEntrance();
 
     await controller.sendReport('device:event', buildDeviceEvent(fields));
 

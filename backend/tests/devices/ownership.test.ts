@@ -3,13 +3,14 @@ import { createController, createMember, createProperty } from '../../../test/su
 import { waitUntil } from '../../../test/support/waitUntil';
 import { selectRows } from '../../src/core/database';
 import { Camera } from '../../src/models/devices';
+import { listAuditEventsOfSubject } from '../support/audit';
 import {
   createInstallation,
   listControllerCameras,
   LOBBY_CAMERA,
   postClaim,
 } from '../support/devices';
-import { createAdministeredProperty, listAuditEventsOfSubject } from '../support/sites';
+import { createAdministeredProperty } from '../support/sites';
 import {
   backend,
   connectController,

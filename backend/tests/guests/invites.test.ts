@@ -1,16 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { createEntrance } from '../../../test/support/factories';
+import { getRelativeTime, HOUR_MS } from '../../../test/support/time';
 import { User } from '../../src/models/accounts';
 import { GuestInvite } from '../../src/models/grants';
 import { createSession } from '../../src/services/auth/sessions';
+import { listAuditEventsOfSubject } from '../support/audit';
 import {
   createManagedSite,
   createSecondSite,
   createUniqueEmail,
   getPerson,
-  getRelativeTime,
-  HOUR_MS,
-  listSubjectEvents,
   patchPerson,
   postInvite,
 } from '../support/people';
@@ -243,7 +242,7 @@ describe('changing an invite', () => {
     await postAction(site, invite, 'resend');
     await postAction(site, invite, 'revoke');
 
-    expect((await listSubjectEvents(invite.id)).map((event) => event.action)).toEqual([
+    expect((await listAuditEventsOfSubject(invite.id)).map((event) => event.action)).toEqual([
       'created',
       'updated',
       'resent',

@@ -4,7 +4,9 @@ import { describe, expect, it } from 'vitest';
 import { createMember, createProperty } from '../../../test/support/factories';
 import { createCapture } from '../../../test/support/logFactories';
 import { CameraCapture } from '../../src/models/logs';
+import { sendCallStart } from '../support/calls';
 import { createCameraEntrance } from '../support/cameras';
+import { buildDeviceEvent } from '../support/devices';
 import { createLogFixtures } from '../support/logs';
 import { backend, requestAs, setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
@@ -12,13 +14,7 @@ import { postUnlock } from '../support/unlock';
 setUpBackend();
 
 async function startCall({ controller }) {
-  const call = {
-    sessionId: randomUUID(),
-    relay: 1,
-    dialCode: null,
-    sentAt: new Date().toISOString(),
-  };
-  return (await controller.sendReport('call:start', call)).data.status;
+  return (await sendCallStart(controller)).data.status;
 }
 
 async function unlockAsResident({ resident, entrance }, fields = {}) {
@@ -30,15 +26,7 @@ async function unlockWithoutGrant({ property, entrance }) {
 }
 
 function raiseAlarm({ controller }) {
-  const alarm = {
-    id: randomUUID(),
-    kind: 'alarm',
-    code: 'door_forced',
-    detail: '',
-    relay: 1,
-    at: new Date().toISOString(),
-  };
-  return controller.sendReport('device:event', alarm);
+  return controller.sendReport('device:event', buildDeviceEvent());
 }
 
 async function listStoredCaptures({ entrance }) {

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { createMember, createUnit } from '../../../test/support/factories';
 import { Membership, User } from '../../src/models/accounts';
 import { EntranceGroup } from '../../src/models/properties';
+import { listAuditEventsOfSubject } from '../support/audit';
 import {
   createManagedSite,
   createUniqueEmail,
   getPerson,
-  listSubjectEvents,
   patchPerson,
   postPerson,
 } from '../support/people';
@@ -188,7 +188,7 @@ describe('changing a person', () => {
       ],
     });
 
-    expect(await listSubjectEvents(site.resident.membershipId)).toMatchObject([
+    expect(await listAuditEventsOfSubject(site.resident.membershipId)).toMatchObject([
       {
         actorName: 'Alex Admin',
         changes: [

@@ -2,16 +2,10 @@ import { pinSchema } from '@foyer/contract/pins';
 import { expect, it } from 'vitest';
 import { selectRows } from '../../src/core/database';
 import { Site } from '../../src/models/properties';
+import { getSiteDate } from '../support/calendar';
 import { listRecipientUserIds, startCall } from '../support/calls';
-import {
-  createManagedSite,
-  enterCode,
-  getSiteDate,
-  listPins,
-  patchPerson,
-  postPerson,
-  postPin,
-} from '../support/people';
+import { createManagedSite, patchPerson, postPerson } from '../support/people';
+import { enterCode, listPins, postPin } from '../support/pins';
 import { backend, requestAs, setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
 

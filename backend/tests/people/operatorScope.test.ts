@@ -10,8 +10,8 @@ import {
   listPersonNames,
   patchPerson,
   postPerson,
-  postPin,
 } from '../support/people';
+import { postPin } from '../support/pins';
 import { setUpBackend } from '../support/testBackend';
 
 setUpBackend();

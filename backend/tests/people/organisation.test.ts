@@ -1,12 +1,9 @@
 import { expect, it } from 'vitest';
-import { createManagedSite, listSubjectEvents } from '../support/people';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { createManagedSite, patchOrganisation } from '../support/people';
 import { connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();
-
-function patchOrganisation({ admin, orgId }, changes) {
-  return requestAs(admin).patch(`/organisations/${orgId}`).send(changes);
-}
 
 it('starts with visitor PINs off and no image retention limit', async () => {
   const { admin, orgId } = await createManagedSite();
@@ -37,7 +34,7 @@ it('records the change in the audit log', async () => {
 
   await patchOrganisation(site, { imageRetentionDays: 30 });
 
-  expect(await listSubjectEvents(site.orgId)).toMatchObject([
+  expect(await listAuditEventsOfSubject(site.orgId)).toMatchObject([
     { changes: [{ field: 'Days to keep images', oldValue: 'No limit', newValue: '30' }] },
   ]);
 });

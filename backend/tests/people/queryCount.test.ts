@@ -5,7 +5,8 @@ import { findAuthByToken } from '../../src/services/auth/sessions';
 import { listGuestInvites } from '../../src/services/guests/queries';
 import { listPeople } from '../../src/services/people/queries';
 import { listPins } from '../../src/services/pins/queries';
-import { createManagedSite, postInvite, postPerson, postPin } from '../support/people';
+import { createManagedSite, postInvite, postPerson } from '../support/people';
+import { postPin } from '../support/pins';
 import { backend, setUpBackend } from '../support/testBackend';
 
 setUpBackend();

@@ -5,8 +5,9 @@ import { Membership, User } from '../../src/models/accounts';
 import { Passkey } from '../../src/models/credentials';
 import { AccessEvent } from '../../src/models/logs';
 import { removeMemberships } from '../../src/services/people/removal';
+import { listAuditEventsOfSubject } from '../support/audit';
 import { createAnsweredCall, createRingingCall, getCallState } from '../support/calls';
-import { createManagedSite, deletePerson, listSubjectEvents, postPerson } from '../support/people';
+import { createManagedSite, deletePerson, postPerson } from '../support/people';
 import { backend, connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
 
@@ -77,7 +78,7 @@ it('records the removal in the audit log', async () => {
 
   await deletePerson(site.admin, site.resident);
 
-  expect(await listSubjectEvents(site.resident.membershipId)).toMatchObject([
+  expect(await listAuditEventsOfSubject(site.resident.membershipId)).toMatchObject([
     { action: 'deleted', subjectName: 'Sam Taylor' },
   ]);
 });

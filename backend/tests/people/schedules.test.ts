@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createEntrance, createMember, createProperty } from '../../../test/support/factories';
+import { HOUR_MS } from '../../../test/support/time';
 import { selectRows } from '../../src/core/database';
 import { AccessGrant } from '../../src/models/grants';
-import { HOUR_MS } from '../support/people';
 import { backend, requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();

@@ -3,7 +3,8 @@ import { createMember, createUnit } from '../../../test/support/factories';
 import { selectRows } from '../../src/core/database';
 import { AuditEvent } from '../../src/models/logs';
 import { PlanWriter } from '../../src/services/peopleImport/PlanWriter';
-import { listPersonNames, listSubjectEvents } from '../support/people';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { listPersonNames } from '../support/people';
 import {
   createImportSite,
   findPerson,
@@ -116,7 +117,7 @@ it('sends a welcome email only to new people with sendWelcomeEmails', async () =
 it("records a new person's values in an audit event", async () => {
   await importFile(site, file);
 
-  const [event] = await listSubjectEvents((await findPerson(site, site.email)).id);
+  const [event] = await listAuditEventsOfSubject((await findPerson(site, site.email)).id);
   expect(event).toMatchObject({
     action: 'imported',
     actorId: site.admin.userId,
@@ -136,7 +137,7 @@ it("records a member's old and new values in an audit event", async () => {
 
   await importFile(site, [HEADER, `Sam Reid,${guest.email}`]);
 
-  const [event] = await listSubjectEvents(guest.membershipId);
+  const [event] = await listAuditEventsOfSubject(guest.membershipId);
   expect(event.changes).toEqual([
     { field: 'Name', oldValue: 'Sam Taylor', newValue: 'Sam Reid' },
     { field: 'Role', oldValue: 'Guest', newValue: 'Resident' },

@@ -1,26 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createEntrance } from '../../../test/support/factories';
+import { DAY_MS, getRelativeTime } from '../../../test/support/time';
 import { Pin } from '../../src/models/grants';
 import { AccessEvent } from '../../src/models/logs';
-import {
-  createDaySchedule,
-  createManagedSite,
-  DAY_MS,
-  deletePerson,
-  enterCode,
-  getRelativeTime,
-  listPins,
-  postPin,
-} from '../support/people';
+import { createDaySchedule } from '../support/calendar';
+import { createManagedSite, deletePerson } from '../support/people';
+import { createSecondDoor, enterCode, listPins, postPin } from '../support/pins';
 import { connectController, requestAs, setUpBackend } from '../support/testBackend';
 import { listEventResults } from '../support/unlock';
 
 setUpBackend();
-
-function createSecondDoor({ property, credentials }) {
-  return createEntrance(property, { name: 'Side door', controllerId: credentials.id, relay: 2 });
-}
 
 describe('a valid PIN', () => {
   it("opens the door and is logged in its user's name", async () => {

@@ -1,16 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/support/factories';
+import { DAY_MS, getRelativeTime } from '../../../test/support/time';
 import { Pin } from '../../src/models/grants';
-import {
-  createManagedSite,
-  createSecondSite,
-  DAY_MS,
-  enterCode,
-  getRelativeTime,
-  listPins,
-  listSubjectEvents,
-  postPin,
-} from '../support/people';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { createManagedSite, createSecondSite } from '../support/people';
+import { enterCode, listPins, postPin } from '../support/pins';
 import { requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();
@@ -30,7 +24,7 @@ describe('creating a PIN', () => {
     const records = [
       await Pin.findByPk(pin.id),
       await listPins(site),
-      await listSubjectEvents(pin.id),
+      await listAuditEventsOfSubject(pin.id),
     ];
     expect(JSON.stringify(records)).not.toContain('48291357');
   });
@@ -188,7 +182,7 @@ it('audits the creation and one of two revocations', async () => {
   await requestAs(site.operator).post(`/pins/${pin.id}/revoke`);
   await requestAs(site.operator).post(`/pins/${pin.id}/revoke`);
 
-  expect(await listSubjectEvents(pin.id)).toMatchObject([
+  expect(await listAuditEventsOfSubject(pin.id)).toMatchObject([
     { action: 'created', actorName: 'Alex Admin' },
     { action: 'revoked', actorName: 'Olu Operator' },
   ]);

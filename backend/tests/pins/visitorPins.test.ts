@@ -1,26 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { createEntrance, createMember } from '../../../test/support/factories';
-import {
-  createDaySchedule,
-  createManagedSite,
-  DAY_MS,
-  enterCode,
-  getRelativeTime,
-  getSiteDate,
-  patchPerson,
-  postPin,
-} from '../support/people';
+import { DAY_MS, getRelativeTime } from '../../../test/support/time';
+import { createDaySchedule, getSiteDate } from '../support/calendar';
+import { createManagedSite, patchOrganisation, patchPerson } from '../support/people';
+import { enterCode, postPin } from '../support/pins';
 import { requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();
 
-function setVisitorPinsEnabled({ admin, orgId }, visitorPinsEnabled: boolean) {
-  return requestAs(admin).patch(`/organisations/${orgId}`).send({ visitorPinsEnabled });
-}
-
 async function createEnabledSite() {
   const site = await createManagedSite();
-  await setVisitorPinsEnabled(site, true);
+  await patchOrganisation(site, { visitorPinsEnabled: true });
   return site;
 }
 
@@ -152,8 +142,8 @@ describe('a visitor PIN at the keypad', () => {
     const site = await createEnabledSite();
     const { body: pin } = await postVisitorPin(site);
 
-    await setVisitorPinsEnabled(site, false);
-    await setVisitorPinsEnabled(site, true);
+    await patchOrganisation(site, { visitorPinsEnabled: false });
+    await patchOrganisation(site, { visitorPinsEnabled: true });
 
     expect(await enterCode(site, pin.code)).toBe('denied_scope');
   });
@@ -163,7 +153,7 @@ it('keeps a PIN from staff valid when visitor PINs are disabled', async () => {
   const site = await createEnabledSite();
   const { body: pin } = await postPin(site, { validTo: getRelativeTime(DAY_MS) });
 
-  await setVisitorPinsEnabled(site, false);
+  await patchOrganisation(site, { visitorPinsEnabled: false });
 
   expect(await enterCode(site, pin.code)).toBe('granted');
 });

@@ -6,14 +6,9 @@ import {
   disconnectRevokedSockets,
   recordPushConnectionUse,
 } from '../../src/realtime/socketSessions';
-import {
-  connectPushSocket,
-  createRingingCall,
-  issuePushToken,
-  sendCallRequest,
-  startCall,
-} from '../support/calls';
-import { backend, requestAs, setUpBackend } from '../support/testBackend';
+import { createRingingCall, issuePushToken, sendCallRequest, startCall } from '../support/calls';
+import { setSessionAge } from '../support/sessions';
+import { backend, connectPushSocket, requestAs, setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance } from '../support/unlock';
 
 setUpBackend();
@@ -32,13 +27,6 @@ async function createCallRungByPush() {
   const connection = await connectPushSocket(await issuePushToken(fixtures.otherResident));
   await connection.waitForEvent('push:message');
   return { ...fixtures, connection };
-}
-
-function setSessionAge({ userId }, dayCount) {
-  return Session.update(
-    { lastUsedAt: dayjs().subtract(dayCount, 'days').toDate() },
-    { where: { userId } },
-  );
 }
 
 async function getSessionAgeDays({ userId }) {

@@ -1,14 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { PushToken } from '../../src/models/calls';
-import {
-  connectPushSocket,
-  createSecondSession,
-  issuePushToken,
-  startCall,
-} from '../support/calls';
+import { issuePushToken, startCall } from '../support/calls';
 import { FakePushRelay } from '../support/FakePushRelay';
-import { backend, requestAs, setUpBackend } from '../support/testBackend';
+import { createSecondSession } from '../support/sessions';
+import { backend, connectPushSocket, requestAs, setUpBackend } from '../support/testBackend';
 import { createOnlineEntrance } from '../support/unlock';
 
 const relay = new FakePushRelay();

@@ -10,11 +10,8 @@ import { Membership } from '../../src/models/accounts';
 import { AccessGrant, GuestInvite, Pin, PinEntrance } from '../../src/models/grants';
 import { AccessEvent } from '../../src/models/logs';
 import { BuildingGroup } from '../../src/models/properties';
-import {
-  createAdministeredProperty,
-  createEntranceGroup,
-  listAuditEventsOfSubject,
-} from '../support/sites';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { createAdministeredProperty, createEntranceGroup } from '../support/sites';
 import { setUpBackend } from '../support/testBackend';
 import { postUnlock } from '../support/unlock';
 

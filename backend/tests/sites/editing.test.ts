@@ -7,11 +7,8 @@ import {
 } from '../../../test/support/factories';
 import { AccessGrant } from '../../src/models/grants';
 import { BuildingGroup } from '../../src/models/properties';
-import {
-  createAdministeredProperty,
-  createEntranceGroup,
-  listAuditEventsOfSubject,
-} from '../support/sites';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { createAdministeredProperty, createEntranceGroup } from '../support/sites';
 import { connectPhone, requestAs, setUpBackend } from '../support/testBackend';
 
 setUpBackend();

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { createController, createEntrance, createProperty } from '../../../test/support/factories';
 import { Camera } from '../../src/models/devices';
-import { createAdministeredProperty, listAuditEventsOfSubject } from '../support/sites';
+import { listAuditEventsOfSubject } from '../support/audit';
+import { createAdministeredProperty } from '../support/sites';
 import { setUpBackend } from '../support/testBackend';
 
 setUpBackend();

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../../test/support/listenOnLoopback';
 
 /** Gorush's `POST /api/push` with `core.sync` on, and with its default limit and token masking. */
 export class FakePushRelay {
@@ -18,8 +17,7 @@ export class FakePushRelay {
 
   /** Returns the `PUSH_RELAY_URL`. */
   async start() {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}/api/push`;
+    return `${await listenOnLoopback(this.server)}/api/push`;
   }
 
   stop() {

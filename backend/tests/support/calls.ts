@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PUSH_SOCKET_PATH } from '@foyer/contract/push';
-import { onTestFinished } from 'vitest';
 import { createMember } from '../../../test/support/factories';
-import { RecordingClient } from '../../../test/support/socketClients';
 import { Call, CallRecipient } from '../../src/models/calls';
-import { createSession } from '../../src/services/auth/sessions';
 import { backend, connectPhone, requestAs } from './testBackend';
 import { createOnlineEntrance } from './unlock';
 
@@ -74,22 +70,6 @@ export async function getCallState(call) {
 export async function listRecipientUserIds(call) {
   const recipients = await CallRecipient.findAll({ where: { callId: call.id } });
   return recipients.map((recipient) => recipient.userId);
-}
-
-/** The same member, signed in on another phone. */
-export async function createSecondSession(member) {
-  const token = await createSession({
-    userId: member.userId,
-    passkeyId: null,
-    phoneName: 'Tablet',
-  });
-  return { ...member, token };
-}
-
-export function connectPushSocket(pushToken, url = backend.url) {
-  const client = new RecordingClient(url, { pushToken }, PUSH_SOCKET_PATH);
-  onTestFinished(() => client.close());
-  return client.connect();
 }
 
 export async function issuePushToken(member) {

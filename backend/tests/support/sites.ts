@@ -1,5 +1,4 @@
 import { createMember, createProperty } from '../../../test/support/factories';
-import { AuditEvent } from '../../src/models/logs';
 import { EntranceGroup, EntranceGroupMember } from '../../src/models/properties';
 import { requestAs } from './testBackend';
 
@@ -16,10 +15,6 @@ export async function createEntranceGroup({ siteId }, entranceIds: string[] = []
     entranceIds.map((entranceId) => ({ entranceGroupId: group.id, entranceId })),
   );
   return group;
-}
-
-export function listAuditEventsOfSubject(subjectId: string) {
-  return AuditEvent.findAll({ where: { subjectId }, order: ['at'], raw: true });
 }
 
 export function listNames(records: { name: string }[]) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createMember, createWiredEntrance } from '../../../test/support/factories';
 import { AccessEvent } from '../../src/models/logs';
-import { connectController, requestAs } from './testBackend';
+import { backend, connectController, requestAs } from './testBackend';
 
 /** An entrance with a connected controller, and a resident who may open it. */
 export async function createOnlineEntrance(entranceFields = {}) {
@@ -16,8 +16,8 @@ export async function createOnlineEntrance(entranceFields = {}) {
   };
 }
 
-export function postUnlock(member, entrance, fields = {}) {
-  return requestAs(member)
+export function postUnlock(member, entrance, fields = {}, node = backend) {
+  return requestAs(member, node)
     .post(`/entrances/${entrance.id}/unlock`)
     .send({ entranceId: entrance.id, requestId: randomUUID(), ...fields });
 }

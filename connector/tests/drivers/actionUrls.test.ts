@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { findFreePort } from '../../../test/support/findFreePort';
 import { ActionUrlInputDriver } from '../../src/drivers/inputs/ActionUrlInputDriver';
 import { actionUrlConfigSchema } from '../../src/drivers/inputs/config';
 import type { InputChange } from '../../src/drivers/types';
-import { findFreePort } from './support/findFreePort';
 import { createRecordingLogger } from './support/fixtures';
 
 const DOOR_TOKEN = 'door-token-000001';

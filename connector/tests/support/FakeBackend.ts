@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import {
   CONTROLLER_NAMESPACE,
   controllerCommands,
@@ -10,10 +8,12 @@ import {
   type ReportPayload,
 } from '@foyer/contract/controllerProtocol';
 import { Server, type Socket } from 'socket.io';
+import { listenOnLoopback } from '../../../test/support/listenOnLoopback';
 import { waitUntil } from '../../../test/support/waitUntil';
 
 /** The backend's side of the protocol. It validates against the contract and holds no rules. */
 export class FakeBackend {
+  url = '';
   clockOffsetMs = 0;
   isAcceptingConnections = true;
   readonly handshakes: unknown[] = [];
@@ -28,10 +28,6 @@ export class FakeBackend {
   private readonly server = new Server(this.httpServer, { pingInterval: 3_600_000 });
   private socket: Socket | null = null;
 
-  get url() {
-    return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
-  }
-
   async start() {
     this.server
       .of(CONTROLLER_NAMESPACE)
@@ -40,7 +36,7 @@ export class FakeBackend {
         next(this.isAcceptingConnections ? undefined : new Error('unauthorized'));
       })
       .on('connection', (socket) => this.handleConnection(socket));
-    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
+    this.url = await listenOnLoopback(this.httpServer);
   }
 
   stop() {

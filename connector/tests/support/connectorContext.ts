@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { pino } from 'pino';
 import { onTestFinished, vi } from 'vitest';
+import { createTestDirectory } from '../../../test/support/createTestDirectory';
 import { startConnector, type Connector } from '../../src/connector';
 import type { ConnectorOptions } from '../../src/services';
 import { FakeBackend } from './FakeBackend';
@@ -25,12 +23,9 @@ export function useSkippableTimeouts() {
 export async function createConnectorContext(options: Partial<ConnectorOptions> = {}) {
   const backend = await startFakeBackend();
   const fakes = createFakeDrivers();
-  const stateDirectory = await mkdtemp(join(tmpdir(), 'foyer-connector-test-'));
+  const stateDirectory = createTestDirectory();
   let connector: Connector | undefined;
-  onTestFinished(async () => {
-    await connector?.stop();
-    await rm(stateDirectory, { recursive: true, force: true });
-  });
+  onTestFinished(() => connector?.stop());
 
   return {
     ...fakes,

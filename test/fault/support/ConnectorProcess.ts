@@ -1,23 +1,21 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { CommandJournal } from '../../../connector/src/relays/CommandJournal';
+import { TemporaryDirectory } from '../../support/TemporaryDirectory';
 
 /** A connector in a child process, so that a signal can suspend it. */
 export class ConnectorProcess {
   readonly child: ChildProcess;
   readonly started: Promise<unknown>;
   private readonly exited: Promise<unknown>;
-  private readonly stateDirectory = mkdtempSync(join(tmpdir(), 'foyer-fault-'));
+  private readonly stateDirectory = new TemporaryDirectory();
 
   constructor(backendUrl: string, { serial, secret }: { serial: string; secret: string }) {
     const options = JSON.stringify({
       backendUrl,
       serial,
       secret,
-      stateDirectory: this.stateDirectory,
+      stateDirectory: this.stateDirectory.path,
     });
     this.child = fork(new URL('connectorMain.ts', import.meta.url), [options], {
       execArgv: ['--import', 'tsx'],
@@ -35,7 +33,7 @@ export class ConnectorProcess {
 
   /** Complete while the connector has executed at most 1,000 commands, the size of its journal. */
   async listPulsedCommandIds() {
-    const journal = new CommandJournal(this.stateDirectory);
+    const journal = new CommandJournal(this.stateDirectory.path);
     await journal.loadEntries();
     return journal
       .listRecentCommandIds(Infinity)
@@ -45,6 +43,6 @@ export class ConnectorProcess {
   async stop() {
     this.child.kill('SIGKILL');
     await this.exited;
-    rmSync(this.stateDirectory, { recursive: true });
+    this.stateDirectory.dispose();
   }
 }

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { listenOnLoopback } from '../../support/listenOnLoopback';
 
 /** A TCP proxy that represents a site's internet connection. */
 export class SiteLink {
@@ -12,9 +12,8 @@ export class SiteLink {
   constructor(private readonly backendPort: number) {}
 
   /** Returns the proxy's URL. */
-  async start() {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
+  start() {
+    return listenOnLoopback(this.server);
   }
 
   setOnline(isOnline: boolean) {

@@ -4,8 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { ASSET_DIRECTORY } from '../../../connector/src/assets';
 import { PANEL_PASSWORD } from '../../../connector/tests/drivers/support/FakePanel';
-import { createTestDirectory } from '../../../connector/tests/drivers/support/fixtures';
 import type { createSipSection } from '../../../connector/tests/drivers/support/sipContext';
+import { createTestDirectory } from '../../support/createTestDirectory';
 import { Program, runProgram } from './Program';
 
 const WAV_HEADER_BYTES = 44;
@@ -47,7 +47,7 @@ export async function startBaresip(
   sip: Awaited<ReturnType<typeof createSipSection>>,
   { transport = 'udp', codec = 'PCMU', password = PANEL_PASSWORD }: BaresipOptions = {},
 ) {
-  const directory = await createTestDirectory();
+  const directory = createTestDirectory();
   const isTls = transport === 'tls';
   const server = `127.0.0.1:${isTls ? sip.tls.port : sip.port};transport=${transport}`;
   const account = isTls

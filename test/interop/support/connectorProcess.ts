@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
-import { createTestDirectory } from '../../../connector/tests/drivers/support/fixtures';
+import { createTestDirectory } from '../../support/createTestDirectory';
 import { Program, runProgram } from './Program';
 
 const CONNECTOR_DIRECTORY = join(import.meta.dirname, '../../../connector');
@@ -12,7 +12,7 @@ let build: Promise<unknown> | undefined;
 /** Runs the production build of the connector, on loopback, with a configuration file. */
 export async function spawnConnector(config: object) {
   await (build ??= runProgram('npm', ['run', 'build'], { cwd: CONNECTOR_DIRECTORY }));
-  const stateDirectory = await createTestDirectory();
+  const stateDirectory = createTestDirectory();
   const configPath = join(stateDirectory, 'connector.yaml');
   const defaults = {
     serial: 'FY-1',

@@ -1,14 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { findFreePort } from '../../../connector/tests/drivers/support/findFreePort';
+import { findFreePort } from '../../support/findFreePort';
+import { TemporaryDirectory } from '../../support/TemporaryDirectory';
 import { Program } from './Program';
 
 const TURN_SECRET = 'interop-turn-secret-0123456789abcdef';
 
 /** Starts coturn on loopback. It relays to no other address. */
 export async function startCoturn() {
-  const directory = await mkdtemp(join(tmpdir(), 'foyer-coturn-'));
+  const directory = new TemporaryDirectory();
   const port = await findFreePort();
   const program = new Program('turnserver', [
     ...['-n', '--no-cli', '--no-tls', '--no-dtls', '--no-rfc5780', '--relay-threads=1'],
@@ -19,7 +17,7 @@ export async function startCoturn() {
       '--denied-peer-ip=0.0.0.0-255.255.255.255',
     ],
     ...['--use-auth-secret', `--static-auth-secret=${TURN_SECRET}`, '--realm=foyer'],
-    ...['--log-file=stdout', `--pidfile=${directory}/pid`, `--userdb=${directory}/users`],
+    ...['--log-file=stdout', `--pidfile=${directory.path}/pid`, `--userdb=${directory.path}/users`],
   ]);
   await program.waitForOutput(/SQLite DB connection success/);
   return {
@@ -29,7 +27,7 @@ export async function startCoturn() {
     },
     async stop() {
       await program.stop();
-      await rm(directory, { recursive: true });
+      directory.dispose();
     },
   };
 }

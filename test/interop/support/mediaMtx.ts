@@ -1,29 +1,29 @@
 import { createHash } from 'node:crypto';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parse, stringify } from 'yaml';
 import { DEVICE_PASSWORD, FakeDevice } from '../../../connector/tests/drivers/support/FakeDevice';
-import { findFreePort } from '../../../connector/tests/drivers/support/findFreePort';
+import { findFreePort } from '../../support/findFreePort';
+import { TemporaryDirectory } from '../../support/TemporaryDirectory';
 import { Program, runProgram } from './Program';
 
 const EXAMPLE_CONFIG_URL = new URL('../../../connector/mediamtx.example.yml', import.meta.url);
 const TEST_PATTERN_ARGS = '-f lavfi -i testsrc2=size=640x360:rate=15'.split(' ');
 
 async function runMediaMtx(overrides: object, readyPattern: RegExp) {
-  const directory = await mkdtemp(join(tmpdir(), 'foyer-mediamtx-'));
+  const directory = new TemporaryDirectory();
   const exampleConfig = parse(await readFile(EXAMPLE_CONFIG_URL, 'utf8'));
   await writeFile(
-    join(directory, 'mediamtx.yml'),
+    join(directory.path, 'mediamtx.yml'),
     stringify({ ...exampleConfig, logLevel: 'info', ...overrides }),
   );
-  const program = new Program('mediamtx', ['mediamtx.yml'], { cwd: directory });
+  const program = new Program('mediamtx', ['mediamtx.yml'], { cwd: directory.path });
   await program.waitForOutput(readyPattern);
   return {
     program,
     async stop() {
       await program.stop();
-      await rm(directory, { recursive: true, force: true });
+      directory.dispose();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, getRelativeTime } from '../../support/people';
+import { DAY_MS, getRelativeTime } from '../../../../test/support/time';
 import { IMPORT_FILE } from '../support/fixtures';
 import { allowAdmin, allowAdminAndOperator, allowResident, type RouteTable } from './statuses';
 

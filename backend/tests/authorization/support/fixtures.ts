@@ -14,6 +14,7 @@ import {
   createJpeg,
 } from '../../../../test/support/logFactories';
 import { FakeController } from '../../../../test/support/socketClients';
+import { DAY_MS } from '../../../../test/support/time';
 import { MediaSession, PushToken } from '../../../src/models/calls';
 import { Passkey, Session } from '../../../src/models/credentials';
 import { Camera, TestReport } from '../../../src/models/devices';
@@ -21,7 +22,7 @@ import { AccessGrant, GuestInvite, Pin, PinEntrance } from '../../../src/models/
 import { Building, BuildingGroup, Site } from '../../../src/models/properties';
 import { startCall } from '../../support/calls';
 import { PORCH_CAMERA } from '../../support/cameras';
-import { createUniqueEmail, DAY_MS } from '../../support/people';
+import { createUniqueEmail } from '../../support/people';
 import { previewFile } from '../../support/peopleImport';
 import { createEntranceGroup } from '../../support/sites';
 import { backend, requestAs } from '../../support/testBackend';

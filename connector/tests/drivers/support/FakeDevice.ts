@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../../../test/support/listenOnLoopback';
 import { calculateDigest, parseDigestHeader } from './digest';
 
 export const DEVICE_PASSWORD = 'p@ss#w%rd/x7781';
@@ -22,9 +22,7 @@ export class FakeDevice {
   }
 
   async start() {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    const { port } = this.server.address() as AddressInfo;
-    this.url = `${this.tls ? 'https' : 'http'}://127.0.0.1:${port}`;
+    this.url = await listenOnLoopback(this.server, this.tls ? 'https' : 'http');
   }
 
   async stop() {

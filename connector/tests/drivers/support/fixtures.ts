@@ -1,23 +1,17 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { RTCDtlsTransport } from 'werift';
+import { createTestDirectory } from '../../../../test/support/createTestDirectory';
 import { FakeDevice } from './FakeDevice';
 
 export const JPEG = Buffer.from('ffd8ffe000104a464946', 'hex');
 
-export async function createTestDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'foyer-driver-test-'));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
-
 /** Writes the self-signed certificate that werift generates for this process. */
 export async function createCertificate() {
   const { certPem: cert, privateKey: key } = await RTCDtlsTransport.SetupCertificate();
-  const directory = await createTestDirectory();
+  const directory = createTestDirectory();
   const paths = { certificate: join(directory, 'test.crt'), key: join(directory, 'test.key') };
   await writeFile(paths.certificate, cert);
   await writeFile(paths.key, key);

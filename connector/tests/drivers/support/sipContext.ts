@@ -1,4 +1,5 @@
 import { onTestFinished } from 'vitest';
+import { findFreePort } from '../../../../test/support/findFreePort';
 import { sipConfigSchema } from '../../../src/drivers/sip/config';
 import { SipPanelDriver } from '../../../src/drivers/sip/SipPanelDriver';
 import type { DeviceEventInput, PanelCall } from '../../../src/drivers/types';
@@ -11,7 +12,6 @@ import {
   type PanelRequest,
   type Protocol,
 } from './FakePanel';
-import { findFreePort } from './findFreePort';
 import { createCertificate, createRecordingLogger } from './fixtures';
 import { openPanelMedia } from './panelMedia';
 
