@@ -2,15 +2,13 @@ import { MAX_NAME_LENGTH } from '@foyer/contract/common';
 import type { TestItem } from '@foyer/contract/controllerProtocol';
 import type { Heartbeat } from './client/Heartbeat';
 import type { ServerClock } from './client/ServerClock';
-import type { CameraDriver, Drivers, RelayDriver } from './drivers/types';
+import type { CameraDriver, CheckResult, Drivers, RelayDriver } from './drivers/types';
 import { describeError, sanitizeDetail } from './errors';
 import { assertImageSize } from './media/images';
 
 const CHECK_TIMEOUT_MS = 8_000;
 const SLOW_ROUND_TRIP_MS = 1_000;
 const MAX_CLOCK_OFFSET_SECONDS = 5;
-
-type CheckResult = Omit<TestItem, 'name'>;
 
 interface SelfTestOptions {
   clock: ServerClock;

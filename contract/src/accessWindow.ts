@@ -1,5 +1,5 @@
 /** ISO instants. A missing bound does not restrict. */
-export interface AccessWindow {
+interface AccessWindow {
   validFrom?: string | null;
   validTo?: string | null;
 }

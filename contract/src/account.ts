@@ -3,13 +3,12 @@ import { createPageSchema, dateTimeSchema, idSchema } from './common';
 import type { EndpointTable } from './endpoint';
 import { roleSchema } from './roles';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   name: z.string(),
   email: z.string(),
   createdAt: dateTimeSchema,
 });
-export type User = z.output<typeof userSchema>;
 
 export const membershipSchema = z.object({
   id: idSchema,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { emailSchema, nameSchema } from './common';
+import { emailSchema, nameSchema, removeCodeSeparators } from './common';
 import type { EndpointTable } from './endpoint';
 
 export const enrolmentCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(removeCodeSeparators)
   .regex(/^\d{8}$/, 'Enter the 8-digit code from the email');
 
 /** WebAuthn creation or request options in their JSON form. The authenticator reads the rest. */

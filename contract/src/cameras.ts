@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { createPageSchema, idListSchema, idSchema, nameSchema, pageQuerySchema } from './common';
+import { createPageSchema, idListSchema, idSchema, nameSchema } from './common';
 import type { EndpointTable } from './endpoint';
+import { sitePageQuerySchema } from './sites';
 
 export const cameraSchema = z.object({
   id: idSchema,
@@ -18,14 +19,14 @@ export type Camera = z.output<typeof cameraSchema>;
 export const cameraBodySchema = z.object({ name: nameSchema, entranceIds: idListSchema });
 export type CameraBody = z.output<typeof cameraBodySchema>;
 
-const cameraParamsSchema = z.object({ cameraId: idSchema });
+export const cameraParamsSchema = z.object({ cameraId: idSchema });
 
 export const cameraEndpoints = {
   listCameras: {
     method: 'get',
     path: '/cameras',
     summary: 'List the cameras in scope',
-    query: pageQuerySchema.extend({ orgId: idSchema, siteId: idSchema.optional() }),
+    query: sitePageQuerySchema,
     response: createPageSchema(cameraSchema),
   },
   updateCamera: {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_NAME_LENGTH = 100;
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_ID_LIST_LENGTH = 500;
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
 
 // eslint-disable-next-line no-control-regex -- it rejects control characters and lone surrogates
@@ -25,6 +25,11 @@ export const textLineSchema = z
   .regex(PRINTABLE_TEXT_PATTERN, 'Use a single line of text');
 
 export const nameSchema = textLineSchema.min(1, 'Enter a name');
+
+/** Removes the spaces and hyphens with which people group a code's characters. */
+export function removeCodeSeparators(code: string): string {
+  return code.replace(/[\s-]/g, '');
+}
 
 export const emailSchema = z
   .string()
@@ -48,6 +53,7 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export const orgQuerySchema = z.object({ orgId: idSchema });
+export const orgPageQuerySchema = pageQuerySchema.extend(orgQuerySchema.shape);
 
 export interface Page<Item> {
   items: Item[];

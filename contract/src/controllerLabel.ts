@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeCodeSeparators } from './common';
 
 export const serialSchema = z
   .string()
@@ -7,9 +8,9 @@ export const serialSchema = z
   .regex(/^[A-Z0-9][A-Z0-9_.-]{0,63}$/, 'Enter the serial as printed on the label');
 
 /** The label prints the claim code in groups, so spaces and hyphens are ignored. */
-export const claimCodeSchema = z
+const claimCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(removeCodeSeparators)
   .toUpperCase()
   .regex(/^[A-Z0-9]{1,64}$/, 'Enter the claim code as printed on the label');
 

@@ -84,7 +84,7 @@ export const controllerReports = {
     }),
     response: z.discriminatedUnion('status', [
       z.object({ status: z.literal('ringing'), ringDeadline: dateTimeSchema }),
-      // A resend after a reconnect learns of an answer that the controller missed.
+      // The response to a resend, if `call:answered` was lost during a reconnect.
       z.object({ status: z.literal('answered'), viewerId: idSchema, callDeadline: dateTimeSchema }),
       z.object({ status: z.literal('unavailable') }),
       z.object({ status: z.literal('ended') }),

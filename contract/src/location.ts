@@ -12,7 +12,7 @@ export const locationSchema = z.object({
   accuracyM: z.number().min(0).max(MAX_DISTANCE_M),
 });
 export type Location = z.output<typeof locationSchema>;
-export type Coordinates = Pick<Location, 'lat' | 'lng'>;
+type Coordinates = Pick<Location, 'lat' | 'lng'>;
 
 function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -45,7 +45,7 @@ export const ACCESS_RESULT_LABELS: Record<AccessResult, string> = {
 const logRowSchema = z.object({ id: idSchema, at: dateTimeSchema, timezone: z.string() });
 export type LogRow = z.output<typeof logRowSchema>;
 
-/** Names are those at the time of the event. An id is null once its record is deleted. */
+/** Names are those at the time of the event. */
 const entranceLogRowSchema = logRowSchema.extend({
   siteName: z.string(),
   /** The entrance may have been deleted since. */
@@ -54,6 +54,7 @@ const entranceLogRowSchema = logRowSchema.extend({
 });
 
 export const accessEventSchema = entranceLogRowSchema.extend({
+  /** Null once the user is deleted, and whenever `userName` is. */
   userId: idSchema.nullable(),
   /** Null for a keypad code that matches no PIN. */
   userName: z.string().nullable(),

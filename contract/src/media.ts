@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { callParamsSchema } from './calls';
+import { cameraParamsSchema } from './cameras';
 import { idSchema } from './common';
 import type { EndpointTable } from './endpoint';
 
@@ -53,7 +54,7 @@ export const mediaEndpoints = {
     path: '/media/cameras/:cameraId',
     summary: "Open a camera's video stream",
     status: 201,
-    params: z.object({ cameraId: idSchema }),
+    params: cameraParamsSchema,
     body: offerSchema,
     response: mediaSessionSchema,
   },

@@ -7,7 +7,7 @@ import {
   idListSchema,
   idSchema,
   nameSchema,
-  pageQuerySchema,
+  orgPageQuerySchema,
   textLineSchema,
 } from './common';
 import type { EndpointTable } from './endpoint';
@@ -88,8 +88,7 @@ export const newPersonSchema = personChangesSchema
 export type NewPerson = z.output<typeof newPersonSchema>;
 
 /** Every word of `search` must occur in the person's name or email. */
-export const peopleSearchQuerySchema = pageQuerySchema.extend({
-  orgId: idSchema,
+export const peopleSearchQuerySchema = orgPageQuerySchema.extend({
   search: textLineSchema.default(''),
 });
 export type PeopleSearchQuery = z.output<typeof peopleSearchQuerySchema>;

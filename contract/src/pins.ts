@@ -5,8 +5,9 @@ import {
   dateTimeSchema,
   idListSchema,
   idSchema,
+  orgPageQuerySchema,
   orgQuerySchema,
-  pageQuerySchema,
+  removeCodeSeparators,
   textLineSchema,
 } from './common';
 import type { EndpointTable } from './endpoint';
@@ -26,7 +27,7 @@ const MAX_VISITOR_WINDOW_MS = (MAX_VISITOR_PIN_DAYS * 24 + 1) * HOUR_MS;
 
 const pinCodeSchema = z
   .string('Enter 4 to 8 digits')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(removeCodeSeparators)
   .regex(/^\d{4,8}$/);
 
 export const entranceSelectionSchema = idListSchema.min(1, 'Choose at least one entrance');
@@ -133,7 +134,7 @@ export const pinEndpoints = {
     method: 'get',
     path: '/visitor-pins',
     summary: "List a resident's own visitor PINs, newest first",
-    query: pageQuerySchema.extend({ orgId: idSchema }),
+    query: orgPageQuerySchema,
     response: createPageSchema(pinSchema),
   },
   createVisitorPin: {

@@ -4,8 +4,8 @@ import {
   idListSchema,
   idSchema,
   nameSchema,
+  orgPageQuerySchema,
   orgQuerySchema,
-  pageQuerySchema,
   textLineSchema,
 } from './common';
 import type { EndpointTable } from './endpoint';
@@ -73,7 +73,6 @@ export type SiteFields = z.output<typeof siteFieldsSchema>;
 export const entranceGroupFieldsSchema = nameFieldsSchema.extend({ entranceIds: idListSchema });
 export type EntranceGroupFields = z.output<typeof entranceGroupFieldsSchema>;
 
-const orgPageQuerySchema = pageQuerySchema.extend(orgQuerySchema.shape);
 export type OrgPageQuery = z.output<typeof orgPageQuerySchema>;
 
 export const sitePageQuerySchema = orgPageQuerySchema.extend({ siteId: idSchema.optional() });

@@ -25,7 +25,7 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   }
 }
 
-export const TOKEN_KEY = 'keychain:token';
+const TOKEN_KEY = 'keychain:token';
 
 export class FakeTokenStorage implements TokenStorage {
   isReadable = true;

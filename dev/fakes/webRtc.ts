@@ -1,6 +1,6 @@
 import type { Peer, PeerOptions, WebRtc } from '../../mobile/src/services/webRtc';
 
-export class FakePeer implements Peer {
+class FakePeer implements Peer {
   isMicrophoneStarted = false;
   isMicrophoneMuted = false;
   isClosed = false;

@@ -1,13 +1,6 @@
 import type { CameraDriver, CameraStream } from '../../connector/src/drivers/types';
-import { readAsset, readClipFrames } from './assets';
+import { readAsset, readClipFrames, selectCameraAssetName } from './assets';
 import { ClipVideoSource } from './ClipVideoSource';
-
-/** Selects the gate, lobby or car park scene that suits the camera's name. */
-function selectAssetName(cameraName: string): string {
-  if (/\bcar\b|park|garage|barrier|loading/i.test(cameraName)) return 'camera-3';
-  if (/lobby|reception|hall|door|lift/i.test(cameraName)) return 'camera-2';
-  return 'camera-1';
-}
 
 export class SimulatedCameraDriver implements CameraDriver {
   private readonly frames: Buffer[];
@@ -19,7 +12,7 @@ export class SimulatedCameraDriver implements CameraDriver {
     readonly key: string,
     readonly name: string,
   ) {
-    const assetName = selectAssetName(name);
+    const assetName = selectCameraAssetName(name);
     this.frames = readClipFrames(`${assetName}.ivf`);
     this.snapshot = readAsset(`${assetName}.jpg`);
   }

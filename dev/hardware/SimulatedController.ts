@@ -36,7 +36,6 @@ export interface SimulatedControllerState {
   isRunning: boolean;
   isTamperActive: boolean;
   isVideoEnabled: boolean;
-  isSnapshotEnabled: boolean;
   relays: SimulatedRelayState[];
   cameras: { key: string; name: string; isOnline: boolean; isStreaming: boolean }[];
 }
@@ -122,11 +121,6 @@ export class SimulatedController {
   /** While disabled, the panels negotiate video but send no frames. */
   setVideoEnabled(isEnabled: boolean): void {
     this.panel.settings.isVideoEnabled = isEnabled;
-  }
-
-  /** While disabled, the panels' snapshots fail. */
-  setSnapshotEnabled(isEnabled: boolean): void {
-    this.panel.settings.isSnapshotEnabled = isEnabled;
   }
 
   setRelayOnline(relay: number, isOnline: boolean): void {

@@ -15,7 +15,6 @@ export type PanelCallState = 'idle' | 'ringing' | 'connected';
 
 export interface PanelSettings {
   isVideoEnabled: boolean;
-  isSnapshotEnabled: boolean;
 }
 
 /** A call with early media: video and the visitor's voice are both sent while it rings. */
@@ -67,7 +66,6 @@ export class SimulatedPanelCall implements PanelCall {
   }
 
   async captureSnapshot(): Promise<Buffer> {
-    if (!this.settings.isSnapshotEnabled) throw new Error('snapshots are disabled');
     return SNAPSHOT;
   }
 

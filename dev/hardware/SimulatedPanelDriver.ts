@@ -5,7 +5,7 @@ import { SimulatedSpeaker } from './SimulatedSpeaker';
 
 /** One door panel for each relay. Its buttons do nothing while the driver is stopped. */
 export class SimulatedPanelDriver implements PanelDriver {
-  readonly settings: PanelSettings = { isVideoEnabled: true, isSnapshotEnabled: true };
+  readonly settings: PanelSettings = { isVideoEnabled: true };
   private readonly speakers: Map<number, SimulatedSpeaker>;
   private readonly calls = new Map<number, SimulatedPanelCall>();
   private listener: PanelListener | null = null;

@@ -22,3 +22,10 @@ export function readClipFrames(fileName: string): Buffer[] {
   }
   return frames;
 }
+
+/** Selects the gate, lobby or car park scene that suits the camera's name. */
+export function selectCameraAssetName(cameraName: string): string {
+  if (/\bcar\b|park|garage|barrier|loading/i.test(cameraName)) return 'camera-3';
+  if (/lobby|reception|hall|door|lift/i.test(cameraName)) return 'camera-2';
+  return 'camera-1';
+}

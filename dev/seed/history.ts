@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import dayjs from 'dayjs';
 import { Membership } from '../../backend/src/models/accounts';
 import { UnitOccupant, type Unit } from '../../backend/src/models/properties';
 import { storeImage } from '../../backend/src/services/images';
+import { readAsset } from '../hardware/assets';
 
 const HISTORY_DAY_COUNT = 28;
 const FIRST_HOUR = 7;
@@ -29,8 +29,8 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
 
 /** Stores a JPEG from the simulated hardware's assets, and returns the image's id. */
 export async function seedImage(orgId: string, assetName: string): Promise<string> {
-  const content = await readFile(new URL(`../hardware/assets/${assetName}.jpg`, import.meta.url));
-  return (await storeImage(orgId, content)).id;
+  const image = await storeImage(orgId, readAsset(`${assetName}.jpg`));
+  return image.id;
 }
 
 export async function listOccupants(units: Unit[]): Promise<Membership[]> {

@@ -3,14 +3,10 @@ import type { AccessResult } from '@foyer/contract/unlock';
 import { Camera } from '../../backend/src/models/devices';
 import { AccessEvent, CameraCapture } from '../../backend/src/models/logs';
 import { Entrance, Unit, type Site } from '../../backend/src/models/properties';
+import { selectCameraAssetName } from '../hardware/assets';
 import { getCyclicItem, listOccupants, listPastTimes, seedImage } from './history';
 
 const METHODS = ['app', 'app', 'pin', 'app', 'watch'] as const;
-const ASSET_NAMES_BY_CAMERA_KEY: Record<string, string> = {
-  gate: 'camera-1',
-  lobby: 'camera-2',
-  'car-park': 'camera-3',
-};
 
 function chooseResult(entrance: Entrance, index: number): AccessResult {
   if (entrance.requireNearby && index % 10 === 3) return 'denied_location';
@@ -45,13 +41,12 @@ export async function seedAccessLog(site: Site): Promise<void> {
     await AccessEvent.bulkCreate(events);
 
     const camera = entrance.cameraId ? await Camera.findByPk(entrance.cameraId) : null;
-    const assetName = camera && ASSET_NAMES_BY_CAMERA_KEY[camera.key];
-    if (!assetName) continue;
+    if (!camera) continue;
     const capture = {
       ...location,
       cameraId: camera.id,
       cameraName: camera.name,
-      imageId: await seedImage(site.orgId, assetName),
+      imageId: await seedImage(site.orgId, selectCameraAssetName(camera.name)),
     };
     await CameraCapture.bulkCreate(
       events.map(({ at, result }) => ({

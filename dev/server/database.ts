@@ -15,7 +15,9 @@ export class DatabaseUnreachableError extends Error {
 }
 
 function getDatabaseUrl(databaseName: string): string {
-  return Object.assign(new URL(DEV_DATABASE_URL), { pathname: databaseName }).href;
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
 }
 
 async function runAdminQuery(sql: string, values: string[] = []): Promise<pg.QueryResult> {

@@ -14,6 +14,10 @@ export type HardwareAction =
       isOn: boolean;
     };
 
+function setCamerasOnline(controller: SimulatedController, isOnline: boolean): void {
+  for (const { key } of controller.getState().cameras) controller.setCameraOnline(key, isOnline);
+}
+
 async function performAction(
   controller: SimulatedController,
   relay: number,
@@ -35,9 +39,7 @@ async function performAction(
     case 'setVideo':
       return controller.setVideoEnabled(action.isOn);
     case 'setCamerasOnline':
-      return controller
-        .getState()
-        .cameras.forEach(({ key }) => controller.setCameraOnline(key, action.isOn));
+      return setCamerasOnline(controller, action.isOn);
     case 'setOnline':
       return action.isOn ? controller.start() : controller.stop();
   }
@@ -47,13 +49,8 @@ export function createHardwareRouter(hardware: SampleHardware): Router {
   const router = Router();
 
   router.post('/controllers/:serial/relays/:relay/actions', async ({ params, body }, response) => {
-    response.json({
-      result: await performAction(
-        hardware.getController(params.serial),
-        Number(params.relay),
-        body,
-      ),
-    });
+    const controller = hardware.getController(params.serial);
+    response.json({ result: await performAction(controller, Number(params.relay), body) });
   });
 
   // Server-sent events, each an array of 8 kHz samples from the panel's speaker.
@@ -67,13 +64,8 @@ export function createHardwareRouter(hardware: SampleHardware): Router {
   });
 
   router.get('/label.png', async (_request, response) => {
-    response
-      .type('png')
-      .send(
-        await renderLabelPng(
-          formatControllerLabel({ serial: UNCLAIMED_SERIAL, claimCode: CLAIM_CODE }),
-        ),
-      );
+    const label = formatControllerLabel({ serial: UNCLAIMED_SERIAL, claimCode: CLAIM_CODE });
+    response.type('png').send(await renderLabelPng(label));
   });
 
   return router;

@@ -13,7 +13,7 @@ import { createPasskeyRouter } from './passkeyRouter';
 
 const configFile = fileURLToPath(new URL('../preview/vite.config.ts', import.meta.url));
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }

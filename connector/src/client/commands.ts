@@ -18,6 +18,10 @@ export type CommandHandlers = {
   ) => HandlerResult<Name> | Promise<HandlerResult<Name>>;
 };
 
+function createErrorAcknowledgement({ code, message }: CommandError): Acknowledgement<never> {
+  return { ok: false, error: { code, message } };
+}
+
 async function executeCommand<Name extends CommandName>(
   handlers: CommandHandlers,
   name: Name,
@@ -30,10 +34,12 @@ async function executeCommand<Name extends CommandName>(
     const data = await handlers[name](payload.data as CommandPayload<Name>);
     return { ok: true, data: data ?? null };
   } catch (error) {
-    const isExpected = error instanceof CommandError;
-    logger[isExpected ? 'info' : 'error']({ err: error, command: name }, 'command failed');
-    const { code, message } = isExpected ? error : new CommandError('internal_error');
-    return { ok: false, error: { code, message } };
+    if (error instanceof CommandError) {
+      logger.info({ err: error, command: name }, 'command failed');
+      return createErrorAcknowledgement(error);
+    }
+    logger.error({ err: error, command: name }, 'command failed');
+    return createErrorAcknowledgement(new CommandError('internal_error'));
   }
 }
 

@@ -55,6 +55,9 @@ export interface PanelListener {
   handleDeviceEvent(event: DeviceEventInput): void;
 }
 
+/** The result of one self-test check. */
+export type CheckResult = Omit<TestItem, 'name'>;
+
 export interface PanelDriver {
   start(listener: PanelListener): Promise<void>;
   stop(): Promise<void>;

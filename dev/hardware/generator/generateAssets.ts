@@ -28,9 +28,9 @@ function runProgram(program: string, argumentLine: string, input: Buffer | strin
 }
 
 function synthesizeSpeech({ text, voice, encoding, paddingSeconds }: Speech): Buffer {
-  const wave = runProgram('espeak-ng', `-v ${voice} -s 150 -z --stdout`, text);
+  const wavFile = runProgram('espeak-ng', `-v ${voice} -s 150 -z --stdout`, text);
   const effects = `gain -6 rate 8000 highpass 150 norm -3 pad ${paddingSeconds.join(' ')}`;
-  const samples = runProgram('sox', `-V1 -D -t wav - -t ${encoding} - ${effects}`, wave);
+  const samples = runProgram('sox', `-V1 -D -t wav - -t ${encoding} - ${effects}`, wavFile);
   return samples.subarray(0, samples.length - (samples.length % SAMPLES_PER_PACKET));
 }
 

@@ -56,7 +56,7 @@ export function drawPottedPlant(x: number, y: number, scale: number, angle = 0):
 
 /** Draws a car from the front. `x` and `y` locate the ground between its wheels. */
 export function drawCar(x: number, y: number, scale: number, color: string): string {
-  const half = `<rect x="56" y="-34" width="26" height="36" rx="7" fill="#171a21"/>
+  const rightHalf = `<rect x="56" y="-34" width="26" height="36" rx="7" fill="#171a21"/>
     <rect x="76" y="-92" width="22" height="12" rx="5" fill="${color}"/>
     <path d="M-1 -130H42Q56 -130 61 -118L74 -82Q87 -74 87 -56V-26Q87 -15 76 -15H-1Z" fill="${color}"/>
     <path d="M-1 -122H41Q50 -122 53 -114L63 -85H-1Z" fill="#25344a"/>
@@ -64,7 +64,7 @@ export function drawCar(x: number, y: number, scale: number, color: string): str
     <path d="M-1 -58H34L30 -43H-1ZM-1 -34H62L68 -21H-1Z" fill="#1d222c"/>`;
   return `<g transform="translate(${x} ${y}) scale(${scale})">
     <ellipse rx="104" ry="13" opacity=".5" filter="url(#glow)"/>
-    ${half}<g transform="scale(-1 1)">${half}</g>
+    ${rightHalf}<g transform="scale(-1 1)">${rightHalf}</g>
     <path d="M-24 -122H4L-18 -85H-46ZM-62 -79H62L68 -71H-68Z" fill="#fff" opacity=".16"/>
     <rect x="-21" y="-36" width="42" height="11" rx="2" fill="#eef0f2"/>
   </g>`;

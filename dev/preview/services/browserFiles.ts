@@ -2,7 +2,7 @@ import type { Services } from '../../../mobile/src/services';
 import type { PickedFile } from '../../../mobile/src/services/storage';
 import { FakeFileStorage } from '../../fakes/files';
 
-export function chooseFile(accept: string): Promise<File | undefined> {
+function chooseFile(accept: string): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept });
   return new Promise((resolve) => {
     input.addEventListener('change', () => resolve(input.files?.[0]));

@@ -35,7 +35,7 @@ export type SipRequest = z.output<typeof requestSchema>;
 const responseSchema = z.object({ status: z.int(), headers: headersSchema });
 
 const messageSchema = z.union([requestSchema, responseSchema]);
-export type SipMessage = z.output<typeof messageSchema>;
+type SipMessage = z.output<typeof messageSchema>;
 
 /** Returns null for anything but a well-formed message. `text` is Latin-1, as `sip` expects. */
 export function parseMessage(text: string): SipMessage | null {

@@ -35,7 +35,7 @@ export interface Offer {
   video: OfferedStream | null;
 }
 
-export interface OfferPolicy {
+interface OfferPolicy {
   requiresSrtp: boolean;
   audioCodecs: AudioCodec[];
 }

@@ -2,13 +2,12 @@ import type { TestItem } from '@foyer/contract/controllerProtocol';
 import { describeError } from '../../errors';
 import type { HttpDevice } from '../http/config';
 import { fetchSnapshot } from '../http/fetchSnapshot';
+import type { CheckResult } from '../types';
 import type { PanelConfig } from './config';
 import type { Registration } from './Registrar';
 import { createTag, type SipEndpoint } from './SipEndpoint';
 
 const OPTIONS_TIMEOUT_MS = 4_000;
-
-type CheckResult = Omit<TestItem, 'name'>;
 
 /** Resolves with whether the panel sent a final response, whatever its status. */
 function pingPanel(endpoint: SipEndpoint, { flow, contactUri }: Registration): Promise<boolean> {
