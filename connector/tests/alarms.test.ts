@@ -13,6 +13,10 @@ async function hasActiveAlarm(backend: FakeBackend) {
   return backend.listReports('controller:heartbeat').at(-1)?.hasActiveAlarm;
 }
 
+function pressExitButton(inputs, pressCount: number) {
+  for (let index = 0; index < pressCount; index++) inputs.listener(EXIT_PRESSED);
+}
+
 describe('alarms', () => {
   it.each([
     ['door_forced', 'door_forced_cleared', DOOR_OPENED, DOOR_CLOSED],
@@ -93,14 +97,22 @@ describe('alarms', () => {
     expect(await hasActiveAlarm(backend)).toBe(false);
   });
 
-  it('stays active across a restart until its input clears', async () => {
+  it('stays active across a restart', async () => {
     const { backend, inputs, restartConnector } = await startTestConnector();
     inputs.listener(TAMPER_ON);
 
     await restartConnector();
+
     expect(await hasActiveAlarm(backend)).toBe(true);
+  });
+
+  it('clears an alarm from before a restart when its input becomes inactive', async () => {
+    const { backend, inputs, restartConnector } = await startTestConnector();
+    inputs.listener(TAMPER_ON);
+    await restartConnector();
 
     inputs.listener(TAMPER_OFF);
+
     expect(await hasActiveAlarm(backend)).toBe(false);
   });
 });
@@ -137,7 +149,9 @@ describe('event outbox', () => {
   it('holds 1,000 events, and evicts I/O events before alarms', async () => {
     const { backend, inputs } = await startTestConnector();
 
-    [TAMPER_ON, ...Array(1_100).fill(EXIT_PRESSED), DOOR_CLOSED].forEach(inputs.listener);
+    inputs.listener(TAMPER_ON);
+    pressExitButton(inputs, 1_100);
+    inputs.listener(DOOR_CLOSED);
     await backend.waitForEvent('door_closed');
 
     expect(backend.listEventCodes('alarm')).toEqual(['tamper']);

@@ -122,6 +122,14 @@ describe('keypad', () => {
     backend.responders['keypad:code'] = () => ({ result });
 
     expect(await panel.listener.handleKeypadCode(2, '0471')).toBe(expectedIsOpen);
+  });
+
+  it('reports the relay and the code', async () => {
+    const { backend, panel } = await startTestConnector();
+    backend.responders['keypad:code'] = () => ({ result: 'granted' });
+
+    await panel.listener.handleKeypadCode(2, '0471');
+
     expect(backend.listReports('keypad:code')).toMatchObject([{ relay: 2, code: '0471' }]);
   });
 

@@ -130,7 +130,7 @@ describe('an answered call', () => {
     expect(response.error.code).toBe('answered_elsewhere');
   });
 
-  it("moves the audio to the answerer's new session, and closes the previous one", async () => {
+  it("moves the audio to the answerer's new session", async () => {
     const { backend, source, panelCall, phone } = await startAnsweredCall();
 
     const reconnectedPhone = await connectPhone(backend, source, phone.viewerId);
@@ -138,6 +138,13 @@ describe('an answered call', () => {
 
     const { payload } = await reconnectedPhone.waitForPacket('audio');
     expect(String(payload)).toBe('visitor');
+  });
+
+  it("closes the answerer's previous session when they open a new one", async () => {
+    const { backend, source, phone } = await startAnsweredCall();
+
+    await connectPhone(backend, source, phone.viewerId);
+
     expect(await phone.isSessionOpen()).toBe(false);
   });
 

@@ -4,7 +4,7 @@ import type { FakeBackend } from './support/FakeBackend';
 import { createPendingPromise } from './support/fakeDrivers';
 import { waitUntil } from '../../test/support/waitUntil';
 
-async function runTest(backend: FakeBackend) {
+async function runSelfTest(backend: FakeBackend) {
   const response = await backend.sendCommand('test:run', {});
   return response.data.items;
 }
@@ -13,7 +13,7 @@ describe('test:run', () => {
   it('checks the link, the clock, each panel, each camera and each relay', async () => {
     const { backend } = await startTestConnector();
 
-    expect(await runTest(backend)).toMatchObject([
+    expect(await runSelfTest(backend)).toMatchObject([
       { name: 'Server link', detail: expect.stringMatching(/^Round trip \d+ ms$/) },
       { name: 'Clock', status: 'passed' },
       { name: 'Front panel', status: 'passed' },
@@ -26,7 +26,7 @@ describe('test:run', () => {
   it('never pulses a relay', async () => {
     const { backend, relay } = await startTestConnector();
 
-    await runTest(backend);
+    await runSelfTest(backend);
 
     expect(relay.pulseRelay).not.toHaveBeenCalled();
   });
@@ -35,7 +35,7 @@ describe('test:run', () => {
     const { backend } = await startTestConnector();
     backend.clockOffsetMs = 125_000;
 
-    expect(await runTest(backend)).toContainEqual({
+    expect(await runSelfTest(backend)).toContainEqual({
       name: 'Clock',
       status: 'warning',
       detail: expect.stringMatching(/^12\d s behind the server$/),
@@ -46,7 +46,7 @@ describe('test:run', () => {
     const { backend, camera } = await startTestConnector();
     camera.checkConnection.mockRejectedValue(new Error('rtsp://admin:pass@gate.test/1 is down'));
 
-    expect(await runTest(backend)).toContainEqual({
+    expect(await runSelfTest(backend)).toContainEqual({
       name: 'Camera: Gate',
       status: 'failed',
       detail: 'rtsp://gate.test/1 is down',
@@ -58,7 +58,7 @@ describe('test:run', () => {
     const { backend, relay } = await startTestConnector();
     relay.checkConnection.mockImplementation(createPendingPromise);
 
-    const items = runTest(backend);
+    const items = runSelfTest(backend);
     await waitUntil(() => relay.checkConnection.mock.calls.length);
     vi.advanceTimersByTime(8_000);
 

@@ -4,7 +4,7 @@ import { getDistanceM } from '../src/location';
 
 fc.configureGlobal({ seed: 20_270_108, numRuns: 1000 });
 
-const coordinates = fc.record({
+const coordinatesArbitrary = fc.record({
   lat: fc.integer({ min: -90e5, max: 90e5 }).map((value) => value / 1e5),
   lng: fc.integer({ min: -180e5, max: 180e5 }).map((value) => value / 1e5),
 });
@@ -34,15 +34,17 @@ it.each([
 });
 
 it('is zero from a point to itself', () => {
-  fc.assert(fc.property(coordinates, (point) => getDistanceM(point, point) === 0));
+  const property = fc.property(coordinatesArbitrary, (point) => {
+    expect(getDistanceM(point, point)).toBe(0);
+  });
+
+  fc.assert(property);
 });
 
 it('is within a metre of the angle between the two position vectors', () => {
-  fc.assert(
-    fc.property(
-      coordinates,
-      coordinates,
-      (from, to) => Math.abs(getDistanceM(from, to) - getVectorDistanceM(from, to)) < 1,
-    ),
-  );
+  const property = fc.property(coordinatesArbitrary, coordinatesArbitrary, (from, to) => {
+    expect(Math.abs(getDistanceM(from, to) - getVectorDistanceM(from, to))).toBeLessThan(1);
+  });
+
+  fc.assert(property);
 });

@@ -13,7 +13,7 @@ import { Cluster } from './support/Cluster';
 import { runFaults } from './support/faults';
 
 /** Exceeds the ring timeout, and the backoff of a mail's last attempt. */
-const SETTLE_OPTIONS = { timeout: 90_000, interval: 250 };
+const POLL_OPTIONS = { timeout: 90_000, interval: 250 };
 
 const SENT_INVITES_SQL = `
   SELECT u.email FROM guest_invites i
@@ -40,7 +40,7 @@ function listMissingItems(expectedItems, actualItems) {
   return expectedItems.filter((item) => !actualItems.includes(item));
 }
 
-describe('after an SMTP outage, a database outage, a killed node, a restart and a frozen controller', () => {
+describe('after an SMTP outage, a database outage, a killed node, a restart and a suspended controller', () => {
   it('has granted at least 2,000 unlocks', async () => {
     expect(await AccessEvent.count({ where: { result: 'granted' } })).toBeGreaterThanOrEqual(2000);
   });
@@ -76,12 +76,12 @@ describe('after an SMTP outage, a database outage, a killed node, a restart and 
   });
 
   it('has no call that is still ringing or answered', async () => {
-    await expect.poll(() => Call.count({ where: { endedAt: null } }), SETTLE_OPTIONS).toBe(0);
+    await expect.poll(() => Call.count({ where: { endedAt: null } }), POLL_OPTIONS).toBe(0);
   });
 
   it('shows every invite as sent or failed', async () => {
     await expect
-      .poll(() => GuestInvite.count({ where: { deliveryStatus: 'pending' } }), SETTLE_OPTIONS)
+      .poll(() => GuestInvite.count({ where: { deliveryStatus: 'pending' } }), POLL_OPTIONS)
       .toBe(0);
   });
 

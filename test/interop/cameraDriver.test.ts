@@ -34,6 +34,14 @@ async function startCameraSite(cameraOverrides = {}) {
   return { ports, camera, mediaMtx, backend, connector, startViewer };
 }
 
+async function requestStreamAndSnapshot(backend) {
+  const phone = await createPhone(backend);
+  return [
+    await phone.sendOffer(SOURCE),
+    await backend.sendCommand('camera:snapshot', { cameraKey: 'car-park' }),
+  ];
+}
+
 describe('camera driver with MediaMTX', () => {
   it('ends its MediaMTX session when the last viewer leaves', async () => {
     const { ports, startViewer } = await startCameraSite();
@@ -65,23 +73,26 @@ describe('camera driver with MediaMTX', () => {
     expect(await phone.isSessionOpen()).toBe(true);
   });
 
-  it('reports a rejected password as camera_offline, and neither sends nor logs it', async () => {
-    const { backend, connector, mediaMtx } = await startCameraSite({ password: 'hunter2' });
+  it('reports a rejected password as camera_offline', async () => {
+    const { backend } = await startCameraSite({ password: 'hunter2' });
 
-    const responses = [
-      await (await createPhone(backend)).sendOffer(SOURCE),
-      await backend.sendCommand('camera:snapshot', { cameraKey: 'car-park' }),
-    ];
-    const report = await backend.sendCommand('test:run', {});
+    const responses = await requestStreamAndSnapshot(backend);
 
     expect(responses.map(({ error }) => error.code)).toEqual(['camera_offline', 'camera_offline']);
-    const reports = [
-      report,
+  });
+
+  it('neither sends nor logs a rejected password', async () => {
+    const { backend, connector, mediaMtx } = await startCameraSite({ password: 'hunter2' });
+
+    const outputs = [
+      await requestStreamAndSnapshot(backend),
+      await backend.sendCommand('test:run', {}),
       backend.listReports('device:event'),
       backend.listReports('controller:heartbeat'),
+      connector.output,
+      mediaMtx.program.output,
     ];
-    expect(
-      JSON.stringify([responses, reports, connector.output, mediaMtx.program.output]),
-    ).not.toContain('hunter2');
+
+    expect(JSON.stringify(outputs)).not.toContain('hunter2');
   });
 });

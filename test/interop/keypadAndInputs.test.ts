@@ -7,7 +7,7 @@ import { findFreePort } from '../support/findFreePort';
 import { waitUntil } from '../support/waitUntil';
 import { startBaresip } from './support/baresip';
 import { PULSE_REQUEST, startSite } from './support/site';
-import { SiteLink } from './support/SiteLink';
+import { TcpProxy } from './support/TcpProxy';
 
 let backend: LocalBackend;
 beforeAll(async () => {
@@ -40,8 +40,8 @@ describe('a PIN from baresip as DTMF', () => {
 
 describe('an internet outage', () => {
   it('delivers each action URL event once afterwards', async () => {
-    const link = new SiteLink(backend.port);
-    onTestFinished(() => link.stop());
+    const proxy = new TcpProxy(backend.port);
+    onTestFinished(() => proxy.stop());
     const input = {
       key: 'case',
       name: 'Case',
@@ -50,7 +50,7 @@ describe('an internet outage', () => {
       token: '0123456789abcdef',
     };
     const port = await findFreePort();
-    const { controller } = await startSite(await link.start(), {
+    const { controller } = await startSite(await proxy.start(), {
       actionUrls: { port, inputs: [input] },
     });
     const reportState = (state: string) =>
@@ -59,12 +59,12 @@ describe('an internet outage', () => {
       (await DeviceEvent.findAll({ where: { controllerId: controller.id } })).map(
         ({ code }) => code,
       );
-    link.setOnline(false);
+    proxy.setOnline(false);
     await reportState('on');
     await reportState('off');
-    await waitUntil(() => link.rejectedConnectionCount);
+    await waitUntil(() => proxy.rejectedConnectionCount);
 
-    link.setOnline(true);
+    proxy.setOnline(true);
     await waitUntil(async () => (await listCodes()).includes('tamper_cleared'));
 
     const inputCodes = (await listCodes()).filter((code) => /^(input|tamper)/.test(code));

@@ -81,7 +81,7 @@ describe('SIPp', () => {
     expect(backend.listReports('call:end')).toHaveLength(400);
   });
 
-  it('rings nobody with an incorrect password', async () => {
+  it('starts no call for an incorrect password', async () => {
     const { backend, port } = await startAnsweringConnector();
 
     expect(await runSipp(port, 'u1', 5, 'incorrect')).toEqual({ successCount: 0, failureCount: 5 });

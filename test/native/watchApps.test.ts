@@ -85,12 +85,15 @@ describe('watchOS', () => {
     ]);
   });
 
-  it("names the phone app as its companion, and extends that app's bundle id", () => {
-    const phoneBundleId = phoneTarget.buildSettings.PRODUCT_BUNDLE_IDENTIFIER;
+  it('names the phone app as its companion', () => {
+    expect(watchTarget.infoPlist.WKCompanionAppBundleIdentifier).toBe(
+      phoneTarget.buildSettings.PRODUCT_BUNDLE_IDENTIFIER,
+    );
+  });
 
-    expect(watchTarget.infoPlist.WKCompanionAppBundleIdentifier).toBe(phoneBundleId);
+  it("extends the phone app's bundle id", () => {
     expect(watchTarget.buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe(
-      `${phoneBundleId}.watchkitapp`,
+      `${phoneTarget.buildSettings.PRODUCT_BUNDLE_IDENTIFIER}.watchkitapp`,
     );
   });
 

@@ -12,7 +12,6 @@ import { provisionController } from '../../backend/src/services/controllers/prov
 
 export type TestProperty = Awaited<ReturnType<typeof createProperty>>;
 export type TestMember = Awaited<ReturnType<typeof createMember>>;
-export type TestController = Awaited<ReturnType<typeof createController>>;
 
 export function createOrganisation(name = 'Test Estates') {
   return Organisation.create({ name, reportEmail: `reports-${randomUUID()}@example.com` });

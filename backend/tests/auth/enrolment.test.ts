@@ -82,10 +82,10 @@ it('rejects the correct code after five simultaneous incorrect attempts', async 
 });
 
 it("rejects a credential that was created for another account's code", async () => {
-  const other = await createMember(await createProperty(), 'resident');
+  const otherMember = await createMember(await createProperty(), 'resident');
   const options = await postAuth('enrolment/options', {
-    email: other.email,
-    code: await requestCode(other.email),
+    email: otherMember.email,
+    code: await requestCode(otherMember.email),
   });
   await requestCode(email);
 

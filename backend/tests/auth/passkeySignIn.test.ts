@@ -71,11 +71,11 @@ it('rejects an assertion with an invalid signature', async () => {
 });
 
 it("rejects another account's passkey", async () => {
-  const other = await createMemberWithPasskey();
+  const otherMember = await createMemberWithPasskey();
 
   const response = await postAuth('passkey/verify', {
     email,
-    credential: await signChallenge(other.email),
+    credential: await signChallenge(otherMember.email),
   });
 
   expect(response.body.error.code).toBe('passkey_rejected');

@@ -24,6 +24,7 @@ async function listItems(phone, path) {
 it('does not store the token', async () => {
   const sessions = await Session.findAll({ where: { userId: resident.userId } });
 
+  expect(sessions).toHaveLength(1);
   expect(JSON.stringify(sessions)).not.toContain(resident.token);
 });
 

@@ -163,7 +163,7 @@ describe('call:decline', () => {
 });
 
 describe('ending a call', () => {
-  it('tells the controller when the answerer hangs up', async () => {
+  it('sends call:ended to the controller when the answerer hangs up', async () => {
     const { controller, phone, call } = await createAnsweredCall();
 
     await sendCallRequest(phone, 'call:hang-up', call);

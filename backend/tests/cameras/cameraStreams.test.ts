@@ -31,14 +31,21 @@ async function runWorker(runTask) {
 }
 
 describe('opening a camera stream', () => {
-  it("forwards the offer to the camera's controller and returns its answer", async () => {
+  it("forwards the offer to the camera's controller", async () => {
     const { resident, camera, controller } = await createCameraEntrance();
 
-    const response = await postCameraOffer(resident, camera);
+    await postCameraOffer(resident, camera);
 
     expect(controller.listEvents('media:open')).toMatchObject([
       { sdp: 'fake-offer', source: { type: 'camera', cameraKey: 'porch' } },
     ]);
+  });
+
+  it("returns the controller's answer", async () => {
+    const { resident, camera } = await createCameraEntrance();
+
+    const response = await postCameraOffer(resident, camera);
+
     expect(response.body.sdp).toBe('fake-answer');
   });
 
@@ -116,7 +123,7 @@ describe('an open camera stream', () => {
     );
   });
 
-  it('tells the phone that its access has changed', async () => {
+  it('sends access:changed to the phone when its access ends', async () => {
     const { resident } = await openResidentStream();
     const phone = await connectPhone(resident);
 

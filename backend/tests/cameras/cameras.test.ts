@@ -137,7 +137,7 @@ describe('GET /cameras/:cameraId/still', () => {
     });
   });
 
-  it('says that an unreachable camera is offline', async () => {
+  it('returns "Camera offline" for an unreachable camera', async () => {
     const { admin, camera, controller } = await createCameraEntrance();
     await controller.sendHeartbeat({ cameras: [{ ...PORCH_CAMERA, isOnline: false }] });
 

@@ -65,10 +65,10 @@ describe('the report', () => {
     const { postTest, credentials, admin, path } = await createTestableInstallation();
     const { body: report } = await postTest();
     await requestAs(admin).delete(path);
-    const other = await createAdministeredProperty();
-    await postClaim(other.admin, credentials, other.property);
+    const otherOrganisation = await createAdministeredProperty();
+    await postClaim(otherOrganisation.admin, credentials, otherOrganisation.property);
 
-    const { body } = await other.agent.get(`${path}/tests/${report.id}`);
+    const { body } = await otherOrganisation.agent.get(`${path}/tests/${report.id}`);
 
     expect(body.error.message).toBe('Test report not found.');
   });
@@ -165,7 +165,7 @@ describe('the email', () => {
     expect(mail.text).toContain('- Passed: Clock — Matches the server');
   });
 
-  it('is resent to the corrected reportEmail after a refusal', async () => {
+  it('is resent to the corrected reportEmail after a failed delivery', async () => {
     const { agent, organisation, reportPath } = await createReport('failed');
     await organisation.update({ reportEmail: 'corrected@example.com' });
 

@@ -104,15 +104,15 @@ describe('GET /devices/:controllerId/events', () => {
 
   it('keeps earlier events with the previous organisation, even one delivered late', async () => {
     const { property, controller, credentials, admin, path } = await createInstallation();
-    const other = await createAdministeredProperty();
+    const otherOrganisation = await createAdministeredProperty();
     const delayedEvent = buildDeviceEvent();
     await controller.sendReport('device:event', buildDeviceEvent());
     await requestAs(admin).delete(path);
-    await postClaim(other.admin, credentials, other.property);
+    await postClaim(otherOrganisation.admin, credentials, otherOrganisation.property);
 
     await controller.sendReport('device:event', delayedEvent);
 
-    expect(await listEvents(other.admin, path)).toEqual([]);
+    expect(await listEvents(otherOrganisation.admin, path)).toEqual([]);
     expect(await DeviceEvent.count({ where: { orgId: property.orgId } })).toBe(2);
   });
 

@@ -104,11 +104,11 @@ describe('POST /devices/claim', () => {
 
   it('succeeds for one of two concurrent organisations', async () => {
     const { property, engineer, credentials } = await createUnclaimedController();
-    const other = await createAdministeredProperty();
+    const otherOrganisation = await createAdministeredProperty();
 
     const responses = await Promise.all([
       postClaim(engineer, credentials, property),
-      postClaim(other.admin, credentials, other.property),
+      postClaim(otherOrganisation.admin, credentials, otherOrganisation.property),
     ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
@@ -135,14 +135,21 @@ describe('DELETE /devices/:controllerId', () => {
     expect((await requestAs(engineer).delete(path)).status).toBe(403);
   });
 
-  it('makes its entrance offline, and tells the residents', async () => {
+  it('makes its entrance offline', async () => {
     const { admin, resident, entrance, path } = await createInstallation();
+
+    await requestAs(admin).delete(path);
+
+    expect((await postUnlock(resident, entrance)).body.error.code).toBe('denied_offline');
+  });
+
+  it('sends access:changed to the residents', async () => {
+    const { admin, resident, path } = await createInstallation();
     const phone = await connectPhone(resident);
 
     await requestAs(admin).delete(path);
 
-    await phone.waitForEvent('access:changed');
-    expect((await postUnlock(resident, entrance)).body.error.code).toBe('denied_offline');
+    expect(await phone.waitForEvent('access:changed')).toEqual({});
   });
 
   it('audits the entrances that it unlinks', async () => {
@@ -160,12 +167,20 @@ describe('DELETE /devices/:controllerId', () => {
 
   it('lets another organisation claim the controller', async () => {
     const { admin, credentials, path } = await createInstallation();
-    const other = await createAdministeredProperty();
+    const otherOrganisation = await createAdministeredProperty();
     await requestAs(admin).delete(path);
 
-    const { body } = await postClaim(other.admin, credentials, other.property);
+    const { body } = await postClaim(
+      otherOrganisation.admin,
+      credentials,
+      otherOrganisation.property,
+    );
 
-    expect(body).toMatchObject({ orgId: other.property.orgId, status: 'online', entrances: [] });
+    expect(body).toMatchObject({
+      orgId: otherOrganisation.property.orgId,
+      status: 'online',
+      entrances: [],
+    });
   });
 
   it('deletes the camera of a heartbeat that is in progress', async () => {

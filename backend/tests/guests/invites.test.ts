@@ -218,7 +218,8 @@ describe('changing an invite', () => {
   });
 
   it('rejects an entrance of another organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
     const { body: invite } = await postInvite(site);
 
     expect((await patchInvite(site, invite, { entranceIds: [otherSite.entrance.id] })).status).toBe(

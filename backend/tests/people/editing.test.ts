@@ -74,7 +74,8 @@ describe('adding a person', () => {
   });
 
   it('creates no user when a grant names an entrance of another organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
     const email = createUniqueEmail();
 
     const response = await postPerson(site.admin, site, {
@@ -87,7 +88,8 @@ describe('adding a person', () => {
   });
 
   it('rejects a scope with a site of another organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
 
     const response = await postPerson(site.admin, site, {
       role: 'operator',
@@ -215,7 +217,8 @@ describe("a person's name", () => {
   });
 
   it('is not disclosed to a second organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
 
     const response = await postPerson(otherSite.admin, otherSite, {
       name: 'S. T.',
@@ -226,7 +229,8 @@ describe("a person's name", () => {
   });
 
   it('is not changed by a second organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
     const { body: person } = await postPerson(otherSite.admin, otherSite, {
       email: site.resident.email,
     });

@@ -124,7 +124,8 @@ it.each([
 );
 
 it('does not end access in another organisation', async () => {
-  const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+  const site = await createManagedSite();
+  const otherSite = await createManagedSite();
   await postPerson(otherSite.admin, otherSite, {
     email: site.resident.email,
     grants: [{ entranceId: otherSite.entrance.id }],

@@ -38,7 +38,7 @@ describe('an operator', () => {
     expect(await listPersonNames(site.operator, site)).toEqual(['New Tenant', 'Sam Taylor']);
   });
 
-  it('lists nobody with an empty scope', async () => {
+  it('lists no people with an empty scope', async () => {
     const site = await createManagedSite();
     await createMember(site, 'resident');
 

@@ -49,7 +49,8 @@ it('treats a reused email as a new user', async () => {
 });
 
 it('ends access only in the organisation that removes the person', async () => {
-  const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+  const site = await createManagedSite();
+  const otherSite = await createManagedSite();
   await postPerson(otherSite.admin, otherSite, {
     email: site.resident.email,
     grants: [{ entranceId: otherSite.entrance.id }],
@@ -101,7 +102,8 @@ it('deletes a user who removes their own last membership', async () => {
 });
 
 it('removes no membership of a list that includes a last admin', async () => {
-  const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+  const site = await createManagedSite();
+  const otherSite = await createManagedSite();
   const { body: person } = await postPerson(otherSite.admin, otherSite, {
     email: site.admin.email,
   });

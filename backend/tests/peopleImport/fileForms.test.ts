@@ -21,7 +21,7 @@ function reverseColumns(line) {
 
 describe('accepted files', () => {
   it.each([
-    ['no peculiarity', FILE],
+    ['commas and LF line endings', FILE],
     ["the template's header", IMPORT_TEMPLATE + ROW],
     ['semicolons', FILE.replaceAll(',', ';')],
     ['tabs', FILE.replaceAll(',', '\t')],

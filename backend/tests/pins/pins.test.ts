@@ -65,13 +65,15 @@ describe('creating a PIN', () => {
   });
 
   it('rejects a user of another organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
 
     expect((await postPin(site, { userId: otherSite.resident.userId })).status).toBe(404);
   });
 
   it('rejects a second entrance of another organisation', async () => {
-    const [site, otherSite] = [await createManagedSite(), await createManagedSite()];
+    const site = await createManagedSite();
+    const otherSite = await createManagedSite();
 
     expect(
       (await postPin(site, { entranceIds: [site.entrance.id, otherSite.entrance.id] })).status,

@@ -3,7 +3,6 @@ import { RtpPacket } from 'werift';
 import { loadAnnouncements } from '../../src/assets';
 import { createTone } from '../../src/drivers/sip/tones';
 import { useSkippableTimeouts } from '../support/connectorContext';
-import { waitUntil } from '../../../test/support/waitUntil';
 import { createPacket } from './support/panelMedia';
 import { sendInvite } from './support/sipContext';
 
@@ -38,12 +37,19 @@ async function startKeypadCall() {
 }
 
 describe('SIP keypad', () => {
-  it('submits an RFC 4733 code with repeated digits, and rings nobody', async () => {
-    const { sendRtpKeys, codes, calls } = await startKeypadCall();
+  it('submits an RFC 4733 code with repeated digits', async () => {
+    const { sendRtpKeys, codes } = await startKeypadCall();
 
     await sendRtpKeys('0044#');
 
-    expect(await waitUntil(() => codes[0])).toEqual([1, '0044']);
+    await expect.poll(() => codes).toEqual([[1, '0044']]);
+  });
+
+  it('starts no panel call', async () => {
+    const { sendInfoKeys, calls } = await startKeypadCall();
+
+    await sendInfoKeys('0044#');
+
     expect(calls).toEqual([]);
   });
 

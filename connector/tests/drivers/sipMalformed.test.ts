@@ -4,7 +4,6 @@ import { Socket as TcpSocket } from 'node:net';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { parseMessage } from '../../src/drivers/sip/message';
-import { waitUntil } from '../../../test/support/waitUntil';
 import { createRequest, FakePanel, getStatus } from './support/FakePanel';
 import { createPacket, openPanelMedia } from './support/panelMedia';
 import { startConnectedCall, startSipDriver } from './support/sipContext';
@@ -87,6 +86,10 @@ function isolateNetwork(ports: number[]) {
   return () => [...blockedAttempts, ...connect.mock.calls, ...resolveHost.mock.calls];
 }
 
+function hangUpCalls(calls) {
+  for (const call of calls.splice(0)) call.hangUp();
+}
+
 function listErrorLines(logLines: string[]) {
   return logLines.filter((line) => JSON.parse(line).level >= 50);
 }
@@ -110,7 +113,7 @@ describe('malformed input', { timeout: 120_000 }, () => {
       };
       await Promise.all(batch.map(sendCorruptedRequest));
       expect(await panel.fetchStatus(createRequest('OPTIONS'))).toBe(200);
-      calls.splice(0).forEach((call) => call.hangUp());
+      hangUpCalls(calls);
     });
     await fc.assert(property, { seed: SEED, numRuns: 100, endOnFailure: true });
 
@@ -157,7 +160,7 @@ describe('malformed input', { timeout: 120_000 }, () => {
       await panel.flushMessages();
       await media.audio.sendDatagram(answer, 'audio', createPacket('0102030405').serialize());
 
-      expect(await waitUntil(() => audioPayloads.includes('0102030405'))).toBe(true);
+      await expect.poll(() => audioPayloads).toContain('0102030405');
     },
   );
 

@@ -1,6 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
 import { useSkippableTimeouts } from '../support/connectorContext';
-import { waitUntil } from '../../../test/support/waitUntil';
 import { createRequest, getHeader, getStatus } from './support/FakePanel';
 import { startFakeDevice } from './support/fixtures';
 import { startSipDriver } from './support/sipContext';
@@ -70,10 +69,8 @@ describe('SIP requests outside a dialog', () => {
 
   it('reassembles a message that spans TCP segments', async () => {
     const { panel } = await startSipDriver({ protocol: 'TCP' });
-    const [first, second] = [
-      createRequest('OPTIONS'),
-      createRequest('OPTIONS', { body: 'content' }),
-    ];
+    const first = createRequest('OPTIONS');
+    const second = createRequest('OPTIONS', { body: 'content' });
     const text = `\r\n${panel.formatRequest(first)}${panel.formatRequest(second)}`;
 
     panel.sendText(text.slice(0, -3));
@@ -88,7 +85,7 @@ describe('SIP requests outside a dialog', () => {
 
     panel.sendText('x'.repeat(17_000));
 
-    expect(await waitUntil(() => panel.isClosed)).toBe(true);
+    await expect.poll(() => panel.isClosed).toBe(true);
   });
 });
 

@@ -14,11 +14,11 @@ export class FileImageCache implements ImageCache {
   private clearCount = 0;
 
   loadImage(request: DownloadRequest): Promise<string> {
-    const load =
+    const pendingLoad =
       this.pendingLoads.get(request.url) ??
       this.resolveImageUri(request).finally(() => this.pendingLoads.delete(request.url));
-    this.pendingLoads.set(request.url, load);
-    return load;
+    this.pendingLoads.set(request.url, pendingLoad);
+    return pendingLoad;
   }
 
   async removeImage(url: string): Promise<void> {

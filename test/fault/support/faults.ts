@@ -3,12 +3,12 @@ import { RELAY_COMMAND_TTL_MS } from '@foyer/contract/timing';
 import { startDatabaseOutage } from '../../support/databaseFaults';
 import { waitUntil } from '../../support/waitUntil';
 import type { Cluster } from './Cluster';
-import { Load } from './Load';
+import { LoadGenerator } from './LoadGenerator';
 
 const UNLOCKS_BEFORE_FAULT = 10;
 const DATABASE_OUTAGE_MS = 2_000;
 /** Long enough for a relay command to expire, and for its retry to be waiting. */
-const FREEZE_MS = RELAY_COMMAND_TTL_MS + 2_000;
+const SUSPENSION_MS = RELAY_COMMAND_TTL_MS + 2_000;
 
 async function restartNode(node, signal: NodeJS.Signals) {
   await node.stop(signal);
@@ -21,14 +21,14 @@ async function interruptDatabase({ database }: Cluster) {
   await endOutage();
 }
 
-async function freezeConnector({ child }) {
+async function suspendConnector({ child }) {
   child.kill('SIGSTOP');
-  await setTimeout(FREEZE_MS);
+  await setTimeout(SUSPENSION_MS);
   child.kill('SIGCONT');
 }
 
 async function runLoadWithFault(cluster: Cluster, injectFault: () => Promise<unknown>) {
-  const load = new Load(cluster);
+  const load = new LoadGenerator(cluster);
   await Promise.all([
     load.completed,
     waitUntil(() => load.grantedCount >= UNLOCKS_BEFORE_FAULT).then(injectFault),
@@ -37,7 +37,7 @@ async function runLoadWithFault(cluster: Cluster, injectFault: () => Promise<unk
 
 async function runLoadWithoutSmtp(cluster: Cluster) {
   await cluster.mailbox.stop();
-  await new Load(cluster).completed;
+  await new LoadGenerator(cluster).completed;
   await cluster.mailbox.start();
 }
 
@@ -48,7 +48,7 @@ export async function runFaults(cluster: Cluster) {
   await runLoadWithFault(cluster, () => interruptDatabase(cluster));
   await runLoadWithFault(cluster, () => restartNode(nodes[0], 'SIGKILL'));
   await runLoadWithFault(cluster, () => restartNode(nodes[1], 'SIGTERM'));
-  await runLoadWithFault(cluster, () => freezeConnector(sites[0].connector));
+  await runLoadWithFault(cluster, () => suspendConnector(sites[0].connector));
   // Backdates the locks of the interrupted jobs, instead of waiting two minutes for their release.
   await cluster.sequelize.query(
     "UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '2 minutes'",

@@ -19,6 +19,7 @@ export interface BaresipOptions {
 
 function formatConfig(directory: string, certificatePath: string) {
   const modules = 'stdio g711 aufile aubridge sndfile avcodec avformat fakevideo srtp account menu';
+  const moduleLines = modules.split(' ').map((name) => `module ${name}.so\n`);
   return `net_interface 127.0.0.1
 sip_cafile ${certificatePath}
 audio_source aufile,${directory}/microphone.wav
@@ -30,7 +31,7 @@ video_size 640x480
 video_fps 15
 snd_path ${directory}
 module_path /usr/lib/baresip/modules
-${modules.replace(/(\w+) ?/g, 'module $1.so\n')}`;
+${moduleLines.join('')}`;
 }
 
 /** Returns the first second of the door-open message, as 16-bit samples. */

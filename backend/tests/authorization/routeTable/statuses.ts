@@ -2,7 +2,7 @@
  * The first five requesters belong to the addressed site; the resident and the guest may open its
  * entrance. The next three belong to another site, and `otherAdmin` to another organisation.
  */
-const REFUSALS = {
+const DENIAL_STATUSES = {
   admin: 403,
   operator: 403,
   engineer: 403,
@@ -15,7 +15,7 @@ const REFUSALS = {
   signedOut: 401,
 };
 
-export type Requester = keyof typeof REFUSALS;
+export type Requester = keyof typeof DENIAL_STATUSES;
 type Statuses = Record<Requester, number>;
 
 /** A string such as `:siteId` is a placeholder for that value of the site's fixtures. */
@@ -31,7 +31,7 @@ export interface RouteEntry {
 export type RouteTable = Record<string, RouteEntry>;
 
 export function expectForEveryone(status: number) {
-  return Object.fromEntries(Object.keys(REFUSALS).map((name) => [name, status])) as Statuses;
+  return Object.fromEntries(Object.keys(DENIAL_STATUSES).map((name) => [name, status])) as Statuses;
 }
 
 export function allowSignedIn(status: number) {
@@ -44,7 +44,7 @@ export function allowOnly(status: number, ...requesters: Requester[]) {
 }
 
 export function allowAdmin(status: number) {
-  return { ...REFUSALS, admin: status };
+  return { ...DENIAL_STATUSES, admin: status };
 }
 
 export function allowAdminAndOperator(status: number, outOfScopeStatus = 404) {
@@ -64,5 +64,5 @@ export function allowStaff(status: number, outOfScopeStatus = 404) {
 }
 
 export function allowResident(status: number, otherResidentStatus = 404) {
-  return { ...REFUSALS, resident: status, otherResident: otherResidentStatus };
+  return { ...DENIAL_STATUSES, resident: status, otherResident: otherResidentStatus };
 }

@@ -39,7 +39,7 @@ it('shares one download between concurrent loads', async () => {
   expect(fileSystem.downloadFile).toHaveBeenCalledTimes(1);
 });
 
-it('rejects an error status, and downloads again on the next load', async () => {
+it('downloads again after an error status', async () => {
   fileSystem.downloadFile.mockResolvedValueOnce({ statusCode: 404, bytesWritten: 0 });
 
   await expect(imageCache.loadImage(request)).rejects.toThrow('returned status 404');

@@ -30,6 +30,13 @@ function waitForMicrophone(connectionCount = 1) {
   return waitUntil(() => webRtc.senderReplaceTrack.mock.calls.length === connectionCount);
 }
 
+async function answerInClosedApp() {
+  const callId = await ringClosedApp();
+  await pressSystemButton('Answer');
+  await waitForMicrophone();
+  return callId;
+}
+
 function waitForRingToStop() {
   return waitUntil(() => listRingingNames().length === 0);
 }
@@ -48,17 +55,24 @@ describe('check 4: a call to a closed app', () => {
     expect(isCallAudioActive()).toBe(false);
   });
 
-  it('answers the call and negotiates two-way media on Answer', async () => {
-    const callId = await ringClosedApp();
-
-    await pressSystemButton('Answer');
-    await waitForMicrophone();
+  it('sends call:answer on Answer', async () => {
+    const callId = await answerInClosedApp();
 
     expect(socketServer.listRequests('call:answer')).toEqual([{ callId }]);
+  });
+
+  it('exchanges the offer and the answer on Answer', async () => {
+    const callId = await answerInClosedApp();
+
     expect(api.listRequests(mediaEndpoints.openCallMedia)).toEqual([
       { params: { callId }, body: { sdp: 'v=0 offer' } },
     ]);
     expect(webRtc.peerConnectionSetRemoteDescription.mock.lastCall[1].sdp).toBe('v=0 answer');
+  });
+
+  it('activates the audio session on Answer', async () => {
+    await answerInClosedApp();
+
     expect(isCallAudioActive()).toBe(true);
   });
 
@@ -82,9 +96,7 @@ describe('check 4: a call to a closed app', () => {
   });
 
   it('releases the microphone and the audio session when the visitor hangs up', async () => {
-    const callId = await ringClosedApp();
-    await pressSystemButton('Answer');
-    await waitForMicrophone();
+    const callId = await answerInClosedApp();
 
     await socketServer.emitEvent('call:ended', { callId, outcome: 'answered' });
     await waitUntil(() => !isCallAudioActive());
@@ -93,9 +105,7 @@ describe('check 4: a call to a closed app', () => {
   });
 
   it('opens new media after a change from Wi-Fi to mobile data', async () => {
-    await ringClosedApp();
-    await pressSystemButton('Answer');
-    await waitForMicrophone();
+    await answerInClosedApp();
 
     emitNativeEvent('netInfo.networkStatusDidChange', { type: 'cellular', isConnected: true });
     await waitForMicrophone(2);

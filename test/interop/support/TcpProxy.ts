@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 import { listenOnLoopback } from '../../support/listenOnLoopback';
 
 /** A TCP proxy that represents a site's internet connection. */
-export class SiteLink {
+export class TcpProxy {
   rejectedConnectionCount = 0;
   private isOnline = true;
   private readonly sockets = new Set<Socket>();

@@ -12,7 +12,7 @@ const RETRY_DELAY_MS = 250;
 const LOAD_TIMEOUT_MS = 90_000;
 
 /** Sends a fixed number of successful unlocks, calls and invites through the cluster. */
-export class Load {
+export class LoadGenerator {
   grantedCount = 0;
   readonly completed: Promise<unknown>;
   private readonly signal = AbortSignal.timeout(LOAD_TIMEOUT_MS);
