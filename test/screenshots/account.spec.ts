@@ -15,7 +15,20 @@ test('Sign-in, set-up and app lock', async ({ stack, openPhone }) => {
   await captureScreen(phone, 'sign-in-code');
 
   await fillField(phone, 'Code', code);
+  await phone.evaluate(() => {
+    window.previewServices.permissions.requirements
+      .set('microphone', false)
+      .set('batteryExemption', false);
+  });
   await pressButton(phone, 'Create passkey');
+  await expect(getText(phone, 'Never miss a visitor')).toBeVisible();
+  await captureScreen(phone, 'setup-permissions');
+
+  await pressButton(phone, 'Continue');
+  await expect(getText(phone, 'Background use')).toBeVisible();
+  await captureScreen(phone, 'setup-ring-settings');
+
+  await pressButton(phone, 'Done');
   await expect(getText(phone, 'Not now')).toBeVisible();
   await captureScreen(phone, 'setup-quick-unlock');
 

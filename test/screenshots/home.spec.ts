@@ -14,3 +14,11 @@ for (const [login, expectedText] of [
     await captureScreen(phone, `home-${login}`);
   });
 }
+
+test('Home while offline', async ({ openPhoneAs }) => {
+  const phone = await openPhoneAs('resident');
+  await expect(getText(phone, 'Favourites')).toBeVisible();
+  await phone.evaluate(() => window.previewServices.connectivity.setNetworkType('none'));
+  await expect(getText(phone, 'Offline')).toBeVisible();
+  await captureScreen(phone, 'home-offline');
+});

@@ -56,4 +56,9 @@ test('Entrance detail with its camera', async ({ openPhoneAs }) => {
   await getText(phone, 'Main lobby').click();
   await expect(getText(phone, 'Live')).toBeVisible();
   await captureScreen(phone, 'entrance-detail');
+
+  await pressButton(phone, 'Full screen');
+  await expect(phone.getByRole('heading', { name: 'Main lobby' })).toBeVisible();
+  await expect(getText(phone, 'Live')).toBeVisible();
+  await captureScreen(phone, 'entrance-camera');
 });

@@ -39,6 +39,10 @@ test('PINs', async ({ openPhoneAs }) => {
   await expect(getText(phone, 'Scheduled')).toBeVisible();
   await captureScreen(phone, 'pins');
 
+  await pressButton(phone, /^Grocery delivery/);
+  await captureScreen(phone, 'pin-details');
+  await pressButton(phone, 'Close');
+
   await pressButton(phone, 'New PIN');
   await fillField(phone, 'Code', '61830492');
   await selectOption(phone, 'Person', 'Connor');

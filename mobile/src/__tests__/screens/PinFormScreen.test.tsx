@@ -167,6 +167,20 @@ describe('the created PIN', () => {
     );
   });
 
+  it('has Copy and Share, not Done, in the footer that held "Create PIN"', async () => {
+    await fillRequiredFields();
+    await submitForm();
+
+    await screen.findByText('PIN created');
+
+    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
+      'Back',
+      'Done',
+      'Copy',
+      'Share',
+    ]);
+  });
+
   it("is not written to the phone's storage", async () => {
     const setItem = jest.spyOn(services.storage, 'setItem');
     await fillRequiredFields();
