@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import type { Config } from '../config';
 
-/** Serves the files from which iOS and Android learn that the app may use this domain's passkeys. */
+/** Serves the association files that authorise the app to use this domain's passkeys. */
 export function createWellKnownRouter(config: Config): Router {
   const router = Router();
   if (config.IOS_APP_ID) {

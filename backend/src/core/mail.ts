@@ -43,8 +43,7 @@ ${mail.blocks.map(renderHtmlBlock).join('\n')}
 </html>`;
 }
 
-/** Call it from a job, so that a slow SMTP server delays no request. */
-export async function sendMail({ config }: AppContext, mail: Mail): Promise<void> {
+async function sendMail({ config }: AppContext, mail: Mail): Promise<void> {
   const transport = createTransport({
     url: config.SMTP_URL,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -64,7 +63,10 @@ function isPermanentSmtpError(error: unknown): boolean {
   return error instanceof Error && 'responseCode' in error && Number(error.responseCode) >= 500;
 }
 
-/** Returns the final `deliveryStatus`. Throws, so that the job retries, after a transient error. */
+/**
+ * Call it from a job, so that a slow SMTP server delays no request. Returns the final
+ * `deliveryStatus`, and throws after a transient error so that the job retries.
+ */
 export async function attemptDelivery(
   context: AppContext,
   mail: Mail,

@@ -15,19 +15,19 @@ beforeEach(async () => {
   resident = await createMember(property, 'resident', { entranceIds: [gate.id, lobby.id] });
 });
 
-async function listNames(member, path = '/entrances') {
+async function listEntranceNames(member, path = '/entrances') {
   return (await requestAs(member).get(path)).body.items.map((entrance) => entrance.name);
 }
 
 describe('GET /entrances', () => {
   it('lists only the granted entrances', async () => {
-    expect(await listNames(resident)).toEqual(['gate', 'Lobby']);
+    expect(await listEntranceNames(resident)).toEqual(['gate', 'Lobby']);
   });
 
   it("omits sites outside an operator's scope", async () => {
     await createEntrance(await createProperty({ orgId: property.orgId }), { name: 'Other site' });
 
-    expect(await listNames(await createMember(property, 'operator'))).toEqual([
+    expect(await listEntranceNames(await createMember(property, 'operator'))).toEqual([
       'Barrier',
       'gate',
       'Lobby',
@@ -44,15 +44,15 @@ describe('GET /entrances', () => {
       role: 'admin',
     });
 
-    expect(await listNames(resident)).toEqual(['gate', 'Lobby', 'Office']);
+    expect(await listEntranceNames(resident)).toEqual(['gate', 'Lobby', 'Office']);
   });
 
   it('continues from nextCursor', async () => {
     const firstPage = await requestAs(resident).get('/entrances?limit=1');
 
-    expect(await listNames(resident, `/entrances?cursor=${firstPage.body.nextCursor}`)).toEqual([
-      'Lobby',
-    ]);
+    expect(
+      await listEntranceNames(resident, `/entrances?cursor=${firstPage.body.nextCursor}`),
+    ).toEqual(['Lobby']);
   });
 });
 
@@ -87,25 +87,25 @@ describe('favourites', () => {
   beforeEach(() => requestAs(resident).put(`/favourites/${lobby.id}`).expect(204));
 
   it('come first in the entrance list', async () => {
-    expect(await listNames(resident)).toEqual(['Lobby', 'gate']);
+    expect(await listEntranceNames(resident)).toEqual(['Lobby', 'gate']);
   });
 
   it('keep the order in which they were first added', async () => {
     await requestAs(resident).put(`/favourites/${gate.id}`);
     await requestAs(resident).put(`/favourites/${lobby.id}`);
 
-    expect(await listNames(resident, '/favourites')).toEqual(['Lobby', 'gate']);
+    expect(await listEntranceNames(resident, '/favourites')).toEqual(['Lobby', 'gate']);
   });
 
   it('can be removed', async () => {
     await requestAs(resident).delete(`/favourites/${lobby.id}`);
 
-    expect(await listNames(resident, '/favourites')).toEqual([]);
+    expect(await listEntranceNames(resident, '/favourites')).toEqual([]);
   });
 
   it('omit an entrance whose grant was removed', async () => {
     await AccessGrant.destroy({ where: { entranceId: lobby.id } });
 
-    expect(await listNames(resident, '/favourites')).toEqual([]);
+    expect(await listEntranceNames(resident, '/favourites')).toEqual([]);
   });
 });

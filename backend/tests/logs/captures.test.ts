@@ -13,7 +13,7 @@ import { postUnlock } from '../support/unlock';
 
 setUpBackend();
 
-async function startCall({ controller }) {
+async function ringEntrance({ controller }) {
   return (await sendCallStart(controller)).data.status;
 }
 
@@ -36,7 +36,7 @@ async function listStoredCaptures({ entrance }) {
 
 describe('storing a capture', () => {
   it.each([
-    ['call', startCall],
+    ['call', ringEntrance],
     ['unlock', unlockAsResident],
     ['denial', unlockWithoutGrant],
     ['alarm', raiseAlarm],
@@ -52,7 +52,7 @@ describe('storing a capture', () => {
 
   it.each([
     ['granted', unlockAsResident],
-    ['ringing', startCall],
+    ['ringing', ringEntrance],
   ])('reaches "%s" before the camera responds', async (expectedStatus, causeEvent) => {
     const fixtures = await createCameraEntrance();
     const { commandHandlers } = fixtures.controller;

@@ -6,7 +6,7 @@ import { User } from '../../models/accounts';
 
 // 200 residents behind one address need 600 requests to enrol.
 const ADDRESS_LIMIT: RateLimit = { name: 'sign-in-address', maxAttempts: 1000, windowSeconds: 300 };
-// Keyed by address as well as email, so that a stranger cannot lock the account's owner out.
+// Keyed by address as well as email, so that another client cannot lock the account's owner out.
 const ACCOUNT_LIMIT: RateLimit = { name: 'sign-in-account', maxAttempts: 30, windowSeconds: 300 };
 
 export interface SignInAttempt {

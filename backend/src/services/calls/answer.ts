@@ -67,10 +67,13 @@ export async function claimAnswer(
   phone: Phone,
   callId: string,
 ): Promise<{ call: CallDetails; hasWonAnswer: boolean }> {
-  const [wonCall] = await queryCalls<CallDetails>(context, ANSWER_SQL, { ...phone, callId });
-  if (wonCall) {
-    context.backgroundTasks.trackTask('stopOtherPhones', stopOtherPhones(context, wonCall, phone));
-    return { call: wonCall, hasWonAnswer: true };
+  const [answeredCall] = await queryCalls<CallDetails>(context, ANSWER_SQL, { ...phone, callId });
+  if (answeredCall) {
+    context.backgroundTasks.trackTask(
+      'stopOtherPhones',
+      stopOtherPhones(context, answeredCall, phone),
+    );
+    return { call: answeredCall, hasWonAnswer: true };
   }
   const call = await getAnswerableCall(context, phone, callId);
   // ringDeadline has passed on the database's clock, but not yet on this node's.

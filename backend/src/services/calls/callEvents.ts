@@ -8,7 +8,7 @@ import { listSiteStaffUserIds } from '../authorization';
 import { pushToUsers } from '../push/delivery';
 import type { CallRow } from './callRows';
 
-// A controller that misses a command learns the call's state when it repeats `call:start`.
+// A controller that misses a command receives the call's state when it repeats `call:start`.
 const PANEL_COMMAND_TIMEOUT_MS = 3_000;
 
 /** The call's state as its controller sees it. */

@@ -65,7 +65,7 @@ export async function declineCall(
   const call = await getVisibleCall(context, phone, callId);
   if (call.outcome !== 'ringing') return;
   await CallRecipient.update({ isDeclined: true }, { where: { callId, userId: phone.userId } });
-  // Another of the user's phones may have answered meanwhile, and must not be told that it ended.
+  // Another of the user's phones may have answered meanwhile, and must not receive `call:ended`.
   const { answeredAt } = await getVisibleCall(context, phone, callId);
   if (answeredAt) return;
   stopRinging(context, [phone.userId], { callId, outcome: 'declined' });

@@ -38,9 +38,9 @@ async function deleteUsersWithoutMembership(
   // The lock waits for another organisation that is adding one of the users.
   await User.findAll({ where: { id: userIds }, order: ['id'], lock: true, transaction });
   const memberships = await Membership.findAll({ where: { userId: userIds }, transaction });
-  const orphanIds = userIds.filter((id) => !memberships.some(({ userId }) => userId === id));
-  const sessions = await Session.findAll({ where: { userId: orphanIds }, transaction });
-  await User.destroy({ where: { id: orphanIds }, transaction });
+  const orphanedUserIds = userIds.filter((id) => !memberships.some(({ userId }) => userId === id));
+  const sessions = await Session.findAll({ where: { userId: orphanedUserIds }, transaction });
+  await User.destroy({ where: { id: orphanedUserIds }, transaction });
   return sessions.map((session) => session.id);
 }
 

@@ -50,9 +50,7 @@ function createBuildingGroupFilter({ orgId, role }: AuthMembership, sites: Site[
   return role === 'admin' ? { orgId } : { id: sites.flatMap((site) => site.groupId ?? []) };
 }
 
-export async function serializeEntranceGroups(
-  groups: EntranceGroup[],
-): Promise<EntranceGroupBody[]> {
+async function serializeEntranceGroups(groups: EntranceGroup[]): Promise<EntranceGroupBody[]> {
   const bodies = new Map<string, EntranceGroupBody>(
     groups.map(({ id, siteId, name }) => [id, { id, siteId, name, entranceIds: [] }]),
   );

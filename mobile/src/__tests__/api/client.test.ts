@@ -32,7 +32,7 @@ it('rejects a response that does not match the contract', async () => {
   await expect(callApi(getAccount, {})).rejects.toMatchObject({ name: 'ZodError' });
 });
 
-it("learns the backend's clock from a response", async () => {
+it("reads the backend's clock from a response", async () => {
   api.setResponder(revokeOtherPhones, (_request, response) =>
     response.setHeader(SERVER_TIME_HEADER, Date.UTC(2040, 5)).end(),
   );

@@ -1,7 +1,8 @@
 import { callEndpoints } from '@foyer/contract/calls';
+import { getRelativeTime } from '../../../../test/support/time';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { closeSocket } from '../../api/socket';
-import { buildAnsweredCall, buildCall, getDateTime } from '../support/callFixtures';
+import { buildAnsweredCall, buildCall } from '../support/callFixtures';
 import { buildPage } from '../support/fixtures';
 import { services } from '../support/testApp';
 import {
@@ -70,7 +71,7 @@ it('stops a ring when the user loses access to the call', async () => {
 });
 
 it('fetches the call instead of ringing when call:ring is delivered late', async () => {
-  const call = buildCall({ startedAt: getDateTime(-20_000) });
+  const call = buildCall({ startedAt: getRelativeTime(-20_000) });
   serveCall({ ...call, outcome: 'answered' });
 
   await socketServer.emitEvent('call:ring', call);

@@ -1,8 +1,9 @@
 import { callEndpoints } from '@foyer/contract/calls';
 import { SERVER_TIME_HEADER } from '@foyer/contract/endpoint';
 import { AppState } from 'react-native';
+import { getRelativeTime, HOUR_MS } from '../../../../test/support/time';
 import { restoreSession, useSessionStore } from '../../store/sessionStore';
-import { buildAnsweredCall, buildCall, getDateTime } from '../support/callFixtures';
+import { buildAnsweredCall, buildCall } from '../support/callFixtures';
 import { launchHeadless, services } from '../support/testApp';
 import {
   blockSocketHandshakes,
@@ -16,10 +17,12 @@ import {
 } from '../support/testCalls';
 import { api, socketServer } from '../support/testServers';
 
-const HOUR_MS = 3_600_000;
-
 function pushRingStopped(call) {
   return services.pushGateway.messages.emitEvent({ type: 'call:ring-stopped', callId: call.id });
+}
+
+function ignoreSocketRequests() {
+  for (const socket of socketServer.server.sockets.sockets.values()) socket.offAny();
 }
 
 function dropCallRequests() {
@@ -38,7 +41,9 @@ describe('call:ring', () => {
   });
 
   it('shows a missed call and does not ring when it arrives 60 s late', async () => {
-    const call = serveCall(buildCall({ outcome: 'missed', ringDeadline: getDateTime(-15_000) }));
+    const call = serveCall(
+      buildCall({ outcome: 'missed', ringDeadline: getRelativeTime(-15_000) }),
+    );
     const showIncomingCall = jest.spyOn(services.systemCallUi, 'showIncomingCall');
     await launchInBackground();
 
@@ -57,7 +62,7 @@ describe('call:ring', () => {
   ])(
     '%s when the phone clock is an hour %s',
     async (_title, _drift, offsetMs, remainingMs, expected) => {
-      const call = buildCall({ ringDeadline: getDateTime(offsetMs + remainingMs) });
+      const call = buildCall({ ringDeadline: getRelativeTime(offsetMs + remainingMs) });
       blockSocketHandshakes();
       api.setResponder(callEndpoints.getCall, (_request, response) =>
         response.setHeader(SERVER_TIME_HEADER, Date.now() + offsetMs).json(call),
@@ -96,7 +101,7 @@ describe('call:ring', () => {
 
   it('answers although the socket stopped responding while the app was suspended', async () => {
     await launchConnected();
-    socketServer.server.sockets.sockets.forEach((socket) => socket.offAny());
+    ignoreSocketRequests();
     AppState.currentState = 'background';
     const call = serveCall();
 
@@ -202,7 +207,7 @@ describe('test:ring', () => {
   });
 
   it('does not ring after its deadline', async () => {
-    const ring = buildCall({ ringDeadline: getDateTime(-1_000) });
+    const ring = buildCall({ ringDeadline: getRelativeTime(-1_000) });
     await launchInBackground();
 
     await pushRing(ring, 'test:ring');

@@ -116,7 +116,7 @@ describe('above 50,000 rows', () => {
     await pressButton('Export');
   });
 
-  it('says how many files there will be', async () => {
+  it('shows the number of files', async () => {
     expect(
       await screen.findByText('A file holds up to 50,000 rows, so you will get 2 numbered files.'),
     ).toBeOnTheScreen();

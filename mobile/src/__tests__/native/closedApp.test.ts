@@ -1,8 +1,8 @@
 import { denyMicrophone, native } from './support/nativeModules';
 import { callEndpoints } from '@foyer/contract/calls';
 import { mediaEndpoints } from '@foyer/contract/media';
+import { getRelativeTime } from '../../../../test/support/time';
 import { waitUntil } from '../../../../test/support/waitUntil';
-import { getDateTime } from '../support/callFixtures';
 import { api, socketServer } from '../support/testServers';
 import { createNativeError, emitNativeEvent } from './support/nativeEvents';
 import {
@@ -117,12 +117,12 @@ describe('check 4: a call to a closed app', () => {
 
 describe('failure cases', () => {
   it('shows a missed call for a ring message that arrives 60 seconds late', async () => {
-    const endedAt = getDateTime(-15_000);
+    const endedAt = getRelativeTime(-15_000);
 
     await deliverPush(
       serveCall({
         outcome: 'missed',
-        startedAt: getDateTime(-60_000),
+        startedAt: getRelativeTime(-60_000),
         ringDeadline: endedAt,
         endedAt,
       }),

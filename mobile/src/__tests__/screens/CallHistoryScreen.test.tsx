@@ -52,9 +52,8 @@ it('filters by outcome', async () => {
 });
 
 it('loads the next page when the end of the list is visible', async () => {
-  api.setResponse(callEndpoints.listCalls, ({ query }) =>
-    query.cursor === 'page-2' ? buildPage([unlockedCall]) : buildPage([missedCall], 'page-2'),
-  );
+  const pages = { first: buildPage([missedCall], 'page-2'), 'page-2': buildPage([unlockedCall]) };
+  api.setResponse(callEndpoints.listCalls, ({ query }) => pages[query.cursor ?? 'first']);
 
   await openCallsTab();
 

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Call } from '@foyer/contract/calls';
-
-export function getDateTime(offsetMs = 0) {
-  return new Date(Date.now() + offsetMs).toISOString();
-}
+import { getRelativeTime } from '../../../../test/support/time';
 
 /** A call that has just started to ring. */
 export function buildCall(fields: Partial<Call> = {}): Call {
@@ -17,8 +14,8 @@ export function buildCall(fields: Partial<Call> = {}): Call {
     siteName: 'Riverside',
     timezone: 'Europe/London',
     unitName: null,
-    startedAt: getDateTime(),
-    ringDeadline: getDateTime(45_000),
+    startedAt: getRelativeTime(0),
+    ringDeadline: getRelativeTime(45_000),
     answeredAt: null,
     endedAt: null,
     answeredBy: null,
@@ -34,5 +31,10 @@ export function buildCall(fields: Partial<Call> = {}): Call {
 }
 
 export function buildAnsweredCall(call = buildCall()): Call {
-  return { ...call, outcome: 'answered', answeredAt: getDateTime(), isAnsweredOnThisPhone: true };
+  return {
+    ...call,
+    outcome: 'answered',
+    answeredAt: getRelativeTime(0),
+    isAnsweredOnThisPhone: true,
+  };
 }

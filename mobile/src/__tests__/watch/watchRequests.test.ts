@@ -1,5 +1,6 @@
 import { entranceEndpoints } from '@foyer/contract/entrances';
 import { unlockEndpoints } from '@foyer/contract/unlock';
+import { HOUR_MS } from '../../../../test/support/time';
 import { buildAnsweredCall } from '../support/callFixtures';
 import { buildEntrance } from '../support/fixtures';
 import { launchHeadless, services } from '../support/testApp';
@@ -13,7 +14,6 @@ import {
 import { api, socketServer } from '../support/testServers';
 import { buildCommand, listUnlockBodies, serveFavourites } from '../support/testWatch';
 
-const HOUR_MS = 3_600_000;
 const LOCATION = { lat: 51.5, lng: 0, accuracyM: 10 };
 const EXPIRED_RESPONSE = {
   isSuccess: false,

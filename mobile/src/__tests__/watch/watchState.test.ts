@@ -1,8 +1,8 @@
 import { entranceEndpoints } from '@foyer/contract/entrances';
+import { getRelativeTime } from '../../../../test/support/time';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { toggleFavourite } from '../../store/entranceStore';
 import { clearSession, startSession } from '../../store/sessionStore';
-import { getDateTime } from '../support/callFixtures';
 import { services } from '../support/testApp';
 import {
   emitRing,
@@ -121,7 +121,7 @@ describe('a ringing call', () => {
   beforeEach(launchConnected);
 
   it("is published with its entrance and the ring's deadline", async () => {
-    const ringDeadline = getDateTime(30_000);
+    const ringDeadline = getRelativeTime(30_000);
 
     const { id } = await emitRing({
       entranceName: 'North gate',
