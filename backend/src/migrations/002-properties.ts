@@ -114,5 +114,5 @@ CREATE TABLE unit_occupants (
   membership_id uuid REFERENCES memberships ON DELETE CASCADE,
   PRIMARY KEY (unit_id, membership_id)
 );
-CREATE INDEX ON unit_occupants (membership_id);
+CREATE INDEX ON unit_occupants (membership_id, unit_id);
 `;

@@ -32,10 +32,12 @@ const ENTRANCES_SQL = `
   JOIN buildings b ON b.id = e.building_id
   LEFT JOIN controllers c ON c.id = e.controller_id
   LEFT JOIN (
-    SELECT membership_id, entrance_id, min(next_access_at) AS next_access_at, max(least(ends_at, now())) AS ends_at
-    FROM entrance_access WHERE user_id = $userId GROUP BY membership_id, entrance_id
+    SELECT entrance_id, min(next_access_at) AS next_access_at, max(least(ends_at, now())) AS ends_at
+    FROM entrance_access WHERE user_id = $userId GROUP BY entrance_id
   ) a ON a.entrance_id = e.id
-  LEFT JOIN favourites f ON f.membership_id = a.membership_id AND f.entrance_id = e.id`;
+  LEFT JOIN (
+    SELECT entrance_id, position FROM favourites JOIN memberships m ON m.id = membership_id WHERE m.user_id = $userId
+  ) f ON f.entrance_id = a.entrance_id`;
 
 const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32()), z.string(), idSchema]);
 
