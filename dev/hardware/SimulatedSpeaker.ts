@@ -46,8 +46,9 @@ export class SimulatedSpeaker extends EventEmitter<{ audio: [samples: Int16Array
     }
     this.history = Buffer.concat([this.history, payload]).subarray(-HISTORY_BYTES);
     for (const { text, samples } of ANNOUNCEMENTS) {
-      if (this.history.subarray(-samples.length).equals(samples))
+      if (this.history.subarray(-samples.length).equals(samples)) {
         this.state.announcements.push(text);
+      }
     }
     this.emit('audio', pcm);
   }

@@ -37,8 +37,9 @@ async function writeDrawable(name: string, sizeDp: number, cropSize: number): Pr
     </group>
 </vector>
 `;
-  for (const directory of DRAWABLE_DIRECTORIES)
+  for (const directory of DRAWABLE_DIRECTORIES) {
     await writeFile(path.join(directory, `${name}.xml`), xml);
+  }
 }
 
 function renderGlyph(sizePx: number, cropSize: number): ReturnType<typeof sharp> {

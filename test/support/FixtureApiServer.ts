@@ -37,9 +37,9 @@ export class FixtureApiServer {
       const responseBody =
         body instanceof Function ? await body(request as ParsedRequest<E>) : body;
       if (endpoint.contentType) response.type(endpoint.contentType).send(responseBody);
-      else if (endpoint.response)
+      else if (endpoint.response) {
         response.status(endpoint.status ?? 200).json(endpoint.response.parse(responseBody));
-      else response.status(204).end();
+      } else response.status(204).end();
     });
   }
 

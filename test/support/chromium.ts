@@ -10,8 +10,9 @@ function findChromium() {
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 

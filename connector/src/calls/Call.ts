@@ -106,8 +106,9 @@ export class Call {
   private releaseResources(reason: string): void {
     this.logger.info({ reason }, 'call ended');
     this.state = 'ended';
-    for (const timer of [this.deadlineTimer, this.backendTimer, this.mediaTimer])
+    for (const timer of [this.deadlineTimer, this.backendTimer, this.mediaTimer]) {
       clearTimeout(timer);
+    }
     this.viewers.close();
     void this.audioOutput.waitForAnnouncement().then(() => {
       this.panelCall.hangUp();

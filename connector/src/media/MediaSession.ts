@@ -43,8 +43,9 @@ export class MediaSession extends EventEmitter<MediaSessionEvents> {
     this.peer = new RTCPeerConnection({ ...iceConfig, bundlePolicy: 'max-bundle' });
     this.peer.onRemoteTransceiverAdded.subscribe((transceiver) => this.addSender(transceiver));
     this.peer.onTrack.subscribe((track) => {
-      if (track.kind === 'audio')
+      if (track.kind === 'audio') {
         track.onReceiveRtp.subscribe((packet) => this.emit('audio', packet));
+      }
     });
     this.peer.connectionStateChange.subscribe((state) => {
       if (state === 'failed') this.abort('peer connection failed');

@@ -73,9 +73,9 @@ function isolateNetwork(ports: number[]) {
     this: UdpSocket,
     ...args: unknown[]
   ) {
-    if (ports.includes(args[1] as number) && args[2] === '127.0.0.1')
+    if (ports.includes(args[1] as number) && args[2] === '127.0.0.1') {
       Reflect.apply(send, this, args);
-    else blockedAttempts.push(args.slice(1));
+    } else blockedAttempts.push(args.slice(1));
   });
   vi.spyOn(dns, 'lookup').mockImplementation((...args: unknown[]) => {
     if (args[0] === '127.0.0.1') Reflect.apply(lookup, dns, args);

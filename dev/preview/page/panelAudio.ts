@@ -17,8 +17,9 @@ export function playPanelAudio(panelPath: string): () => void {
     buffer.copyToChannel(samples, 0);
     const source = new AudioBufferSourceNode(audioContext, { buffer });
     source.connect(audioContext.destination);
-    if (nextStartTime < audioContext.currentTime)
+    if (nextStartTime < audioContext.currentTime) {
       nextStartTime = audioContext.currentTime + JITTER_BUFFER_SECONDS;
+    }
     source.start(nextStartTime);
     nextStartTime += buffer.duration;
   };

@@ -29,11 +29,12 @@ export function createBrowserFileServices(): Pick<Services, 'files' | 'sharing'>
 
   async function downloadFiles(paths: string[]): Promise<void> {
     for (const [path, content] of files.filesByPath) {
-      if (paths.includes(path))
+      if (paths.includes(path)) {
         Object.assign(document.createElement('a'), {
           href: URL.createObjectURL(content),
           download: path,
         }).click();
+      }
     }
   }
 

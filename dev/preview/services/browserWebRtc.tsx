@@ -26,12 +26,13 @@ class BrowserPeer implements Peer {
     connection.addTransceiver('video', { direction: 'recvonly' });
     this.audioSender = hasAudio ? connection.addTransceiver('audio').sender : null;
     connection.onicecandidate = ({ candidate }) => {
-      if (candidate?.candidate)
+      if (candidate?.candidate) {
         onIceCandidate({
           candidate: candidate.candidate,
           sdpMid: candidate.sdpMid,
           sdpMLineIndex: candidate.sdpMLineIndex,
         });
+      }
     };
     connection.onconnectionstatechange = () => {
       if (connection.connectionState !== 'new') onStateChange(connection.connectionState);

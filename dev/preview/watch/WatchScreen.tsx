@@ -78,19 +78,21 @@ export function WatchScreen(): ReactNode {
   if (isSending || !state) return <div className="spinner" role="progressbar" />;
   if (result) return <ResultNotice {...result} />;
   if (state.ringingCalls[0]) return <CallAlert {...state.ringingCalls[0]} />;
-  if (!state.isSignedIn)
+  if (!state.isSignedIn) {
     return (
       <Notice icon="account-circle">
         <h1>Signed out</h1>
         <p>Sign in to Foyer on your phone.</p>
       </Notice>
     );
-  if (state.favourites.length === 0)
+  }
+  if (state.favourites.length === 0) {
     return (
       <Notice icon="star">
         <h1>No favourites yet</h1>
         <p>Press and hold an entrance in Foyer on your phone.</p>
       </Notice>
     );
+  }
   return state.favourites.map((favourite) => <FavouriteButton key={favourite.id} {...favourite} />);
 }

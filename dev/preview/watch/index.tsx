@@ -23,8 +23,9 @@ function WatchPage(): ReactNode {
   );
 }
 
-for (const [name, color] of Object.entries(darkTheme.colors))
+for (const [name, color] of Object.entries(darkTheme.colors)) {
   document.documentElement.style.setProperty(`--${name}`, color);
+}
 connectToPhone();
 await loadIconFont();
 createRoot(document.getElementById('root') as HTMLElement).render(<WatchPage />);

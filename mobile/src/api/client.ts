@@ -80,10 +80,12 @@ export async function callApi<E extends Endpoint>(
   if (response.status < 300) return endpoint.response?.parse(response.data) as ResponseBody<E>;
 
   const error = errorEnvelopeSchema.safeParse(response.data).data?.error;
-  if (!error)
+  if (!error) {
     throw new ApiError('unavailable', 'Foyer is unavailable right now. Try again shortly.');
-  if (error.code === 'unauthenticated' && credentials === currentCredentials)
+  }
+  if (error.code === 'unauthenticated' && credentials === currentCredentials) {
     credentials?.onRevoked();
+  }
   throw new ApiError(error.code, error.message, error.details);
 }
 

@@ -46,8 +46,9 @@ export function openSocket({ token, onRevoked }: Credentials): void {
   });
   socket.on('connect_error', (error) => {
     if (error.message === UNAUTHENTICATED_ERROR) onRevoked();
-    else if (!socket.active)
+    else if (!socket.active) {
       handshakeRetryTimer = setTimeout(reconnectSocket, MAX_RECONNECT_DELAY_MS);
+    }
   });
   currentSocket = socket;
 }
@@ -118,7 +119,8 @@ export async function sendSocketRequest<Name extends PhoneRequestName>(
       throw socket.connected ? createTimeoutError() : createConnectionError();
     });
   const acknowledgement = acknowledgementSchema.parse(response);
-  if (!acknowledgement.ok)
+  if (!acknowledgement.ok) {
     throw new ApiError(acknowledgement.error.code, acknowledgement.error.message);
+  }
   return phoneRequests[name].response.parse(acknowledgement.data) as PhoneRequestResponse<Name>;
 }

@@ -67,8 +67,9 @@ export function useApiForm<Input extends FieldValues, Output, Result>(
       options.onSuccess?.(result);
     } catch (cause) {
       const error = convertToApiError(cause);
-      for (const { field, message } of error.details)
+      for (const { field, message } of error.details) {
         form.setError(field as Path<Input>, { message });
+      }
       showError(error.message);
     }
   }

@@ -45,14 +45,15 @@ export function useUnlock(
     } catch (cause) {
       const error = convertToApiError(cause);
       setStatus('idle');
-      if (error.code === LOCATION_PERMISSION_ERROR)
+      if (error.code === LOCATION_PERMISSION_ERROR) {
         promptForLocationSettings(error).catch(logError);
-      else
+      } else {
         showToast({
           tone: 'error',
           message: error.message,
           action: { label: 'Retry', onPress: unlockEntrance },
         });
+      }
     }
   }
 

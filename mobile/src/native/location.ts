@@ -30,16 +30,18 @@ function requestPosition(enableHighAccuracy: boolean): Promise<LocationResult> {
 
 async function obtainAndroidPermission(canPrompt: boolean): Promise<boolean> {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
-  if (canPrompt)
+  if (canPrompt) {
     await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
+  }
   return PermissionsAndroid.check(ACCESS_COARSE_LOCATION);
 }
 
 export const location: LocationProvider = {
   async getLocation({ canPrompt }) {
     const isAndroid = Platform.OS === 'android';
-    if (isAndroid && !(await obtainAndroidPermission(canPrompt)))
+    if (isAndroid && !(await obtainAndroidPermission(canPrompt))) {
       return { status: 'permissionDenied' };
+    }
     Geolocation.setRNConfiguration({
       skipPermissionRequests: isAndroid || !canPrompt,
       authorizationLevel: 'whenInUse',

@@ -16,12 +16,13 @@ function AccountScreens(): ReactNode {
   const account = useQuery(accountStore, null);
   const setupStep = useSetupStore((state) => state.steps[0]);
   if (setupStep) return <SetupScreen key={setupStep} step={setupStep} />;
-  if (!account.data)
+  if (!account.data) {
     return (
       <Screen>
         <QueryStatus query={account} />
       </Screen>
     );
+  }
   return (
     <AccountContext value={account.data}>
       <SignedInNavigator />

@@ -19,7 +19,8 @@ export function observeConnectivity(): Unsubscribe {
     const previousState = useConnectivityStore.getState();
     useConnectivityStore.setState(state);
     if (!state.isConnected || previousState.networkType === null) return;
-    if (!previousState.isConnected || previousState.networkType !== state.networkType)
+    if (!previousState.isConnected || previousState.networkType !== state.networkType) {
       reconnectSocket();
+    }
   });
 }

@@ -29,8 +29,9 @@ export function observeQuickUnlock(): Unsubscribe {
   restoreQuickUnlock().catch(logError);
   let lockTime = Infinity;
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background')
+    if (state === 'background') {
       lockTime = Math.min(lockTime, Date.now() + BACKGROUND_LOCK_TIMEOUT_MS);
+    }
     if (state !== 'active') return;
     if (Date.now() >= lockTime && useQuickUnlockStore.getState().status === 'unlocked') {
       dismissScreenFeedback();

@@ -12,12 +12,13 @@ export async function prepareSetup(): Promise<void> {
   const { permissions, biometrics } = getServices();
   const steps = new Set<SetupStep>();
   for (const { requirement, isMet } of await permissions.listRingRequirements()) {
-    if (!isMet)
+    if (!isMet) {
       steps.add(
         requirement === 'notifications' || requirement === 'microphone'
           ? 'permissions'
           : 'ringSettings',
       );
+    }
   }
   if (await biometrics.getSensorName()) steps.add('quickUnlock');
   useSetupStore.setState({ steps: [...steps] });
@@ -26,8 +27,9 @@ export async function prepareSetup(): Promise<void> {
 /** A new passkey beside older ones may mean that this phone replaces a lost one. */
 export async function offerToRevokeOtherPhones(): Promise<void> {
   const passkeys = await listPasskeys();
-  if (passkeys.length > 1)
+  if (passkeys.length > 1) {
     useSetupStore.setState(({ steps }) => ({ steps: [...steps, 'otherPhones'] }));
+  }
 }
 
 export function completeSetupStep(completedStep: SetupStep): void {

@@ -45,16 +45,18 @@ async function getUnlockLocation(
       'This entrance unlocks only when you are nearby. Allow Foyer to use your location in Settings.',
     );
   }
-  if (result.status === 'mocked')
+  if (result.status === 'mocked') {
     throw new ApiError(
       LOCATION_UNAVAILABLE_ERROR,
       'Turn off mock locations to unlock this entrance.',
     );
-  if (result.status !== 'available')
+  }
+  if (result.status !== 'available') {
     throw new ApiError(
       LOCATION_UNAVAILABLE_ERROR,
       'Your location is unavailable. Check that location is turned on.',
     );
+  }
   if (result.location.accuracyM > entrance.radiusM) {
     throw new ApiError(
       LOCATION_UNAVAILABLE_ERROR,
@@ -67,8 +69,9 @@ async function getUnlockLocation(
 /** A negative age means that the phone's clock was set back, which leaves the real age unknown. */
 export function assertTapIsRecent(tapTime: number): void {
   const ageMs = Date.now() - tapTime;
-  if (ageMs < 0 || ageMs > MAX_REQUEST_AGE_MS)
+  if (ageMs < 0 || ageMs > MAX_REQUEST_AGE_MS) {
     throw new ApiError('request_expired', 'That took too long to reach the door. Try again.');
+  }
 }
 
 /**
@@ -90,11 +93,12 @@ export async function requestUnlock(
     ? await getUnlockLocation(entrance, canPrompt)
     : undefined;
   // The OS can suspend the app while it waits for a position, and a door must never open late.
-  if (Date.now() - tapTime > MAX_LOCATION_WAIT_MS)
+  if (Date.now() - tapTime > MAX_LOCATION_WAIT_MS) {
     throw new ApiError(
       LOCATION_UNAVAILABLE_ERROR,
       'Finding your location took too long. Try again.',
     );
+  }
 
   const attemptTime = watchTapTime ?? Date.now();
   assertTapIsRecent(attemptTime);
@@ -105,8 +109,9 @@ export async function requestUnlock(
     await sendAttempt({ requestId: request.requestId, location, sentAt });
     request.isGranted = true;
   } catch (error) {
-    if (error instanceof ApiError && error.code.startsWith('denied_'))
+    if (error instanceof ApiError && error.code.startsWith('denied_')) {
       latestRequests.delete(entrance.id);
+    }
     throw error;
   }
 }

@@ -104,7 +104,8 @@ export async function getEntrance(
     { userId: auth.userId, entranceId },
   );
   const membership = row && findMembership(auth, row.orgId);
-  if (!row || !membership || !(row.isGranted || isSiteInScope(membership, row.siteId)))
+  if (!row || !membership || !(row.isGranted || isSiteInScope(membership, row.siteId))) {
     throw new NotFoundError('Entrance');
+  }
   return serializeEntrance(row);
 }

@@ -26,12 +26,13 @@ export async function addFavourite(
   const otherCount = await Favourite.count({
     where: { membershipId: listMembershipIds(auth), entranceId: { [Op.ne]: entranceId } },
   });
-  if (otherCount >= MAX_FAVOURITES)
+  if (otherCount >= MAX_FAVOURITES) {
     throw new HttpError(
       409,
       'too_many_favourites',
       `You can have up to ${MAX_FAVOURITES} favourites.`,
     );
+  }
   await Favourite.bulkCreate([{ membershipId: access.membershipId, entranceId }], {
     ignoreDuplicates: true,
   });

@@ -116,8 +116,9 @@ export async function unlockEntrance(
   const sentAt = request.sentAt ?? new Date().toISOString();
   assertRequestIsRecent(sentAt);
   const target = await findUnlockTarget(context, request.entranceId, request.userId);
-  if (!target || (target.userName === null && request.method !== 'pin'))
+  if (!target || (target.userName === null && request.method !== 'pin')) {
     throw new NotFoundError('Entrance');
+  }
 
   const denial = findDenial(target, request);
   if (!denial) await request.onAuthorized?.();

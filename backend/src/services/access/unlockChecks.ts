@@ -70,8 +70,9 @@ export function findLocationError(
   location: Location | undefined,
 ): UnlockError | null {
   if (!geofence) return null;
-  if (!location)
+  if (!location) {
     return new UnlockError('denied_location', 'This entrance needs your location to unlock.');
+  }
   if (location.accuracyM > geofence.radiusM) {
     return new UnlockError(
       'denied_location',

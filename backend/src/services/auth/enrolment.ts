@@ -60,12 +60,13 @@ async function checkCode(context: AppContext, userId: string, code: string): Pro
     },
   );
   if (!row) throw new CodeExpiredError();
-  if (!row.isMatch)
+  if (!row.isMatch) {
     throw new HttpError(
       401,
       'code_incorrect',
       'That code is not right. Check the newest email and try again.',
     );
+  }
 }
 
 export async function createEnrolmentOptions(

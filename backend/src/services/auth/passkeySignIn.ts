@@ -32,12 +32,13 @@ export async function createPasskeyOptions(
 ): Promise<PasskeyOptions> {
   const user = await findSignInUser(context, attempt);
   const passkeys = await Passkey.findAll({ where: { userId: user.id } });
-  if (passkeys.length === 0)
+  if (passkeys.length === 0) {
     throw new HttpError(
       409,
       'no_passkey',
       'This account has no passkey yet. Set one up with an emailed code.',
     );
+  }
 
   const options = await generateAuthenticationOptions({
     rpID: getRelyingPartyId(context.config),

@@ -22,11 +22,12 @@ export async function findSignInUser(
   await consumeRateLimit(context, ADDRESS_LIMIT, String(ipAddress));
   await consumeRateLimit(context, ACCOUNT_LIMIT, hashToken(`${ipAddress}:${email}`));
   const user = await User.findOne({ where: { email } });
-  if (!user)
+  if (!user) {
     throw new HttpError(
       404,
       'unknown_account',
       'No account uses this email. Check it, or ask your administrator.',
     );
+  }
   return user;
 }

@@ -63,8 +63,9 @@ export class ImportPlanner {
     const match =
       building && cells.unit ? this.unitPlanner.resolveUnit(building, cells) : undefined;
     const creationDetails = match?.isCreated ? [`New unit, dial code ${match.unit.dialCode}`] : [];
-    if (!draft)
+    if (!draft) {
       return match?.isCreated ? [`Unit: ${formatUnit(match.unit)}`, ...creationDetails] : [];
+    }
     return [
       ...(match ? draft.addUnit(match.unit) : []),
       ...creationDetails,

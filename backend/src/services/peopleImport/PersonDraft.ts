@@ -61,8 +61,9 @@ export class PersonDraft {
 
   /** A stored grant of `group` keeps its window and schedule. */
   addGroup(group: SiteRecord): string[] {
-    if (this.storedMember?.entranceGroupIds.includes(group.id) || this.addedGroups.has(group))
+    if (this.storedMember?.entranceGroupIds.includes(group.id) || this.addedGroups.has(group)) {
       return [];
+    }
     this.addedGroups.add(group);
     return [`Access: ${formatGroup(group)}`];
   }
@@ -107,8 +108,9 @@ export class PersonDraft {
 
     const storedValue = this.storedMember?.[field];
     if (value === storedValue) return [];
-    if (storedValue)
+    if (storedValue) {
       return [`${label}: ${formatValue(field, storedValue)} → ${formatValue(field, value)}`];
+    }
     return field === 'name' ? [] : [`${label}: ${formatDate(value)}`];
   }
 }

@@ -35,8 +35,9 @@ function resolveName(
       `There is no ${subject}${siteSuffix}. Check the spelling, or add it in Sites first.`,
     );
   }
-  if (otherMatch)
+  if (otherMatch) {
     throw new RowError(`There is more than one ${subject}. Rename one of them in Sites.`);
+  }
   return match;
 }
 

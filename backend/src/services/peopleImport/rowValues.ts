@@ -50,8 +50,9 @@ export class PersonValueParser {
     }
     const isVacantUnit = cells.unit && !cells.name && !cells.moveInDate && !cells.moveOutDate;
     if (cells.email) parseCell('Email', normalizeEmail(cells.email), emailSchema);
-    else if (!isVacantUnit)
+    else if (!isVacantUnit) {
       throw new RowError('The email is missing. Each person needs one to sign in.');
+    }
 
     return {
       name: cells.name ? parseCell(VALUE_LABELS.name, cells.name, nameSchema) : null,

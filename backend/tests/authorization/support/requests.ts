@@ -49,8 +49,9 @@ export async function sendRequest(
 ) {
   const { values } = await fixtures.getSite('target');
   const request = { query: {}, ...resolvePlaceholders(getRequestTemplate(route), values) };
-  for (const [field, value] of Object.entries(overrides))
+  for (const [field, value] of Object.entries(overrides)) {
     setField(request, field.split('.'), value);
+  }
 
   const [siteKey, role] = MEMBERS_BY_REQUESTER[requester] ?? [];
   const agent = requestAs(siteKey ? (await fixtures.getSite(siteKey)).members[role] : null);

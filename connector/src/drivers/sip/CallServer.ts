@@ -54,8 +54,9 @@ export class CallServer {
     const dialledNumber = this.getDialledNumber(uri);
     if (!dialledNumber) return rejectCall(404, 'the dialled number is invalid');
     const callCount = [...this.dialogPanels.values()].filter((caller) => caller === panel).length;
-    if (callCount >= MAX_CALLS_PER_PANEL)
+    if (callCount >= MAX_CALLS_PER_PANEL) {
       return rejectCall(486, `the panel has ${callCount} calls`);
+    }
 
     try {
       const requiresSrtp = !panel.unencryptedAddress;

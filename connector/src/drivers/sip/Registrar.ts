@@ -43,8 +43,9 @@ export class Registrar extends EventEmitter<{ deviceEvent: [event: DeviceEventIn
     const expires = expiresSchema.parse(contact.params.expires ?? request.headers.expires);
     if (expires === 0) {
       // A panel may remove its old contact after it has registered a new one.
-      if (contact.uri === '*' || contact.uri === previous?.contactUri)
+      if (contact.uri === '*' || contact.uri === previous?.contactUri) {
         this.removeRegistration(panel);
+      }
       return sendResponse(200);
     }
 

@@ -32,8 +32,9 @@ export class FakeDevice {
 
   private isAuthenticated({ method, url: uri, headers: { authorization = '' } }: IncomingMessage) {
     if (this.authentication === 'none') return true;
-    if (this.authentication === 'basic')
+    if (this.authentication === 'basic') {
       return authorization === `Basic ${btoa(`admin:${DEVICE_PASSWORD}`)}`;
+    }
     const fields = parseDigestHeader(authorization);
     const account = {
       username: 'admin',

@@ -18,8 +18,9 @@ const FRAME_ASPECT_RATIO = 4 / 3;
 function getMediaBadge({ connectionState, hasVideo, isVideoDue }: CallMediaState): BadgeProps {
   if (connectionState === 'reconnecting') return { label: 'Reconnecting…', tone: 'warning' };
   if (hasVideo) return { label: 'Live', tone: 'success' };
-  if (isVideoDue && connectionState === 'connected')
+  if (isVideoDue && connectionState === 'connected') {
     return { label: 'Audio only', tone: 'warning' };
+  }
   return { label: 'Waiting for video…', tone: 'neutral' };
 }
 

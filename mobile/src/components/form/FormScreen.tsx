@@ -49,8 +49,9 @@ export function FormScreen({
     const isComplete = form.isSaved() || isRecordRemoved.current;
     // A request that has been sent cannot be discarded, so the form stays open for its result.
     if (form.isSubmitting && !isComplete) return;
-    if (isComplete || (await requestConfirmation(DISCARD_CONFIRMATION)))
+    if (isComplete || (await requestConfirmation(DISCARD_CONFIRMATION))) {
       navigation.dispatch(data.action);
+    }
   });
 
   async function runDestructiveAction({

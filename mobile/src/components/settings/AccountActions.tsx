@@ -22,8 +22,9 @@ async function confirmAccountDeletion(): Promise<void> {
     confirmLabel: 'Delete my account',
     isDestructive: true,
   });
-  if (isConfirmed)
+  if (isConfirmed) {
     await runMutation(() => deleteAccount().then(() => clearSession()), 'Account deleted');
+  }
 }
 
 export function AccountActions(): ReactNode {

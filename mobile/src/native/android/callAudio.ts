@@ -58,14 +58,16 @@ function needsBluetoothPermission(): boolean {
 
 /** Without this permission, InCallManager does not route audio to a Bluetooth headset. */
 export async function requestBluetooth(): Promise<void> {
-  if (needsBluetoothPermission())
+  if (needsBluetoothPermission()) {
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
 }
 
 export async function isHeadsetConnected(): Promise<boolean> {
   const outputTypes = await NativeCallSupport.listAudioOutputTypes();
-  if ([WIRED_HEADSET, WIRED_HEADPHONES, USB_HEADSET].some((type) => outputTypes.includes(type)))
+  if ([WIRED_HEADSET, WIRED_HEADPHONES, USB_HEADSET].some((type) => outputTypes.includes(type))) {
     return true;
+  }
   if (!outputTypes.includes(BLUETOOTH_SCO)) return false;
   return (
     !needsBluetoothPermission() ||

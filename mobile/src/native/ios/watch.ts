@@ -24,8 +24,9 @@ async function sendState(state: WatchState): Promise<void> {
 
 /** An iPhone cannot launch its watch app, but while locked it forwards its notifications. */
 async function displayAlert({ id, entranceName }: WatchCall): Promise<void> {
-  if (AppState.currentState !== 'active' && (await getIsWatchAppInstalled()))
+  if (AppState.currentState !== 'active' && (await getIsWatchAppInstalled())) {
     await displayWatchAlert({ callId: id, entranceName });
+  }
 }
 
 export function createWatch(): Watch {
@@ -39,8 +40,9 @@ export function createWatch(): Watch {
       alertDisplay.then(() => cancelIncomingCall(callId)).catch(logError);
     }
     for (const call of ringingCalls) {
-      if (!alertDisplays.has(call.id))
+      if (!alertDisplays.has(call.id)) {
         alertDisplays.set(call.id, displayAlert(call).catch(logError));
+      }
     }
   }
 

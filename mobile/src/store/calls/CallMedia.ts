@@ -138,8 +138,9 @@ export class CallMedia {
 
   private setConnected(isConnected: boolean): void {
     if (isConnected) useCallMediaStore.setState({ connectionState: 'connected' });
-    else if (useCallMediaStore.getState().connectionState === 'connected')
+    else if (useCallMediaStore.getState().connectionState === 'connected') {
       useCallMediaStore.setState({ connectionState: 'reconnecting' });
+    }
     this.updateDisconnectTimer();
   }
 

@@ -20,8 +20,9 @@ export async function applyCallState(receivedCall: Call): Promise<void> {
   const backendEndReason = getEndReason(call, getServerTime());
   const localEndReason = findEndReason(call.id);
   const isEndedByThisPhone = localEndReason === 'local' || localEndReason === 'failed';
-  if (isEndedByThisPhone && !backendEndReason)
+  if (isEndedByThisPhone && !backendEndReason) {
     void sendEndRequest(call.id, call.isAnsweredOnThisPhone);
+  }
 
   const endReason = localEndReason ?? backendEndReason;
   if (endReason) return finishCall(call.id, endReason, call.entranceName);

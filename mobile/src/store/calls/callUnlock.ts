@@ -14,8 +14,9 @@ const DOOR_OPEN_NOTICE_DURATION_MS = 5_000;
 type UnlockMethod = 'call' | 'watch';
 
 function clearDoorOpenNotice(callId: string): void {
-  if (findOngoingCall(callId)?.unlockStatus === 'open')
+  if (findOngoingCall(callId)?.unlockStatus === 'open') {
     updateCall(callId, { unlockStatus: 'idle' });
+  }
 }
 
 /** Runs for both the acknowledgement and `call:door-open`, of which either can be lost or late. */

@@ -15,8 +15,9 @@ import { handleSystemAction } from './systemActions';
 import { stopTestRing } from './testRing';
 
 function dismissEmptyCallScreen(): void {
-  if (!hasCallScreenContent(useCallStore.getState()))
+  if (!hasCallScreenContent(useCallStore.getState())) {
     getServices().systemCallUi.dismissCallScreen();
+  }
 }
 
 /** Android can start the lock-screen Activity in a new process, or after its call has ended. */

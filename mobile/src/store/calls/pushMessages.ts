@@ -47,14 +47,16 @@ async function handleUnverifiedMessage(message: PushMessage): Promise<void> {
   const { systemCallUi } = getServices();
   const { callId } = message;
   const phase = findOngoingCall(callId)?.phase;
-  if (message.type === 'call:ring-stopped' && phase === 'ringing')
+  if (message.type === 'call:ring-stopped' && phase === 'ringing') {
     return finishCall(callId, 'remote');
+  }
   if (phase) return;
 
-  if (message.type === 'call:ring' && !findEndReason(callId))
+  if (message.type === 'call:ring' && !findEndReason(callId)) {
     await systemCallUi
       .showMissedCall({ callId, entranceName: message.entranceName })
       .catch(logError);
+  }
   await systemCallUi.endCall(callId, 'failed');
 }
 

@@ -12,8 +12,9 @@ async function handleSystemAnswer(callId: string): Promise<void> {
 
   // The system already shows a connected call. After a failure, only the app offers Answer again.
   const phase = findOngoingCall(callId)?.phase;
-  if (phase !== 'answering' && phase !== 'active')
+  if (phase !== 'answering' && phase !== 'active') {
     await getServices().systemCallUi.endCall(callId, 'failed');
+  }
 }
 
 /** Handles a button of CallKit or of the call notification. */

@@ -53,10 +53,11 @@ export function usePagedQuery<Params, Item>(
     await query.latestLoad;
     const loadedPage = query.store.getState().data;
     const cursor = loadedPage?.nextCursor;
-    if (cursor)
+    if (cursor) {
       await query.loadData(async () =>
         concatenatePages(loadedPage, await store.fetchPage(params, cursor)),
       );
+    }
     isLoadingNextPage.current = false;
   }
 

@@ -28,8 +28,9 @@ export function createCallKeepModule() {
   }
 
   function removeCall(callUUID: string) {
-    if (calls.get(callUUID)?.state === 'connected')
+    if (calls.get(callUUID)?.state === 'connected') {
       sendEvent('RNCallKeepDidDeactivateAudioSession');
+    }
     calls.delete(callUUID);
   }
 

@@ -132,7 +132,8 @@ afterEach(() => {
     native.RNVoipPushNotificationManager,
     native.WatchConnectivity,
   ]) {
-    for (const [eventName] of module?.addListener.mock.calls ?? [])
+    for (const [eventName] of module?.addListener.mock.calls ?? []) {
       DeviceEventEmitter.removeAllListeners(eventName);
+    }
   }
 });

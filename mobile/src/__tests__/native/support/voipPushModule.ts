@@ -12,8 +12,9 @@ export function createVoipPushModule() {
 
   function startObserving() {
     hasListeners = true;
-    if (bufferedEvents.length > 0)
+    if (bufferedEvents.length > 0) {
       emitNativeEvent('RNVoipPushDidLoadWithEvents', bufferedEvents.splice(0));
+    }
   }
 
   return {
