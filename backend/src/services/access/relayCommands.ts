@@ -7,10 +7,8 @@ import type { UnlockTarget } from './unlockChecks';
 // Exceeds Socket.IO's ping timeout. After that, the controller reconnects and sends relay:result.
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 60_000;
 
-// The commit does not wait for the disk. If PostgreSQL crashes before writing it, the event remains
-// `unconfirmed`, as it does after a lost acknowledgement.
 const GRANT_SQL = `
-  UPDATE access_events SET result = 'granted' FROM set_config('synchronous_commit', 'off', true)
+  UPDATE access_events SET result = 'granted'
   WHERE id = $commandId AND controller_id = $controllerId AND result IN ('unconfirmed', 'denied_offline')`;
 
 // The door definitely did not open, so the use is returned to the PIN, unless its code was reissued.
