@@ -133,6 +133,18 @@ describe('an existing member', () => {
     });
   });
 
+  it('is previewed with their unit at a site that the file does not name', async () => {
+    const member = await createMember(site, 'resident');
+    await createUnit(await createProperty({ orgId: site.orgId, name: 'Old Mill' }), '9', [member]);
+
+    const preview = await previewFile(site, [
+      'Name,Email,Site,Unit',
+      `,${member.email},Riverside,2`,
+    ]);
+
+    expect(preview.rows[0].details).toContain('Unit: 2 (Riverside, Block A), as well as Flat 9');
+  });
+
   it('keeps the stored values of blank cells', async () => {
     const fields = { moveInDate: '2020-05-01', entranceIds: [site.entrance.id] };
     const member = await createMember(site, 'resident', fields);

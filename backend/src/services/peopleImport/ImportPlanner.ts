@@ -5,7 +5,7 @@ import { AmbiguousDateError, RowError } from './errors';
 import { PersonDraft, type PersonChange } from './PersonDraft';
 import { PersonValueParser } from './rowValues';
 import type { StoredMember, StoredRecords, UnitRecord } from './storedRecords';
-import { StructureResolver } from './StructureResolver';
+import type { StructureResolver } from './StructureResolver';
 import { formatUnit, UnitPlanner } from './UnitPlanner';
 
 /** The rows of one person, or one row without an email. A group is accepted or rejected as a whole. */
@@ -21,14 +21,16 @@ export class ImportPlanner {
   readonly unitPlanner: UnitPlanner;
   needsDateOrder = false;
   private readonly valueParser: PersonValueParser;
-  private readonly structureResolver: StructureResolver;
   private readonly membersByEmail: Map<string, StoredMember>;
   private readonly unitsById: Map<string, UnitRecord>;
 
-  constructor(records: StoredRecords, dateOrder: DateOrder | undefined) {
+  constructor(
+    private readonly structureResolver: StructureResolver,
+    records: StoredRecords,
+    dateOrder: DateOrder | undefined,
+  ) {
     this.unitPlanner = new UnitPlanner(records.units);
     this.valueParser = new PersonValueParser(dateOrder);
-    this.structureResolver = new StructureResolver(records);
     this.membersByEmail = new Map(records.members.map((member) => [member.email, member]));
     this.unitsById = new Map(records.units.map((unit) => [unit.id, unit]));
   }

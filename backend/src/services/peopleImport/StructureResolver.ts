@@ -1,7 +1,7 @@
 import type { Cells } from './columns';
 import { quoteCell, RowError } from './errors';
 import { getNameKey, NameIndex, preferExactName } from './NameIndex';
-import type { SiteRecord, StoredRecords } from './storedRecords';
+import type { SiteRecord, StoredStructure } from './storedRecords';
 
 const LIST_SEPARATOR_PATTERN = /[,;|\n]/;
 
@@ -47,23 +47,38 @@ export class StructureResolver {
   private readonly buildingIndex: NameIndex<SiteRecord>;
   private readonly groupIndex: NameIndex<SiteRecord>;
 
-  constructor(private readonly records: StoredRecords) {
-    this.siteIndex = new NameIndex(records.sites);
-    this.buildingIndex = new NameIndex(records.buildings, getBuildingKey);
-    this.groupIndex = new NameIndex(records.entranceGroups);
+  constructor(private readonly structure: StoredStructure) {
+    this.siteIndex = new NameIndex(structure.sites);
+    this.buildingIndex = new NameIndex(structure.buildings, getBuildingKey);
+    this.groupIndex = new NameIndex(structure.entranceGroups);
   }
 
   /** `building` is defined whenever the row names a unit. */
   resolveRow(cells: Cells): { building?: SiteRecord; entranceGroups: SiteRecord[] } {
-    const site = cells.site ? resolveName('site', this.siteIndex, cells.site) : undefined;
+    const site = this.resolveSite(cells);
     const building = this.resolveBuilding(cells, site);
     return { building, entranceGroups: this.resolveGroups(cells.entranceGroup, building ?? site) };
+  }
+
+  /** Returns the site of the row's unit, or undefined if the row has no unit or does not resolve. */
+  findUnitSiteId(cells: Cells): string | undefined {
+    if (!cells.unit) return undefined;
+    try {
+      return this.resolveBuilding(cells, this.resolveSite(cells))?.siteId;
+    } catch (error) {
+      if (error instanceof RowError) return undefined;
+      throw error;
+    }
+  }
+
+  private resolveSite(cells: Cells): SiteRecord | undefined {
+    return cells.site ? resolveName('site', this.siteIndex, cells.site) : undefined;
   }
 
   private resolveBuilding(cells: Cells, site?: SiteRecord): SiteRecord | undefined {
     if (cells.building) return resolveName('building', this.buildingIndex, cells.building, site);
     if (!cells.unit) return undefined;
-    const buildings = filterBySite(this.records.buildings, site);
+    const buildings = filterBySite(this.structure.buildings, site);
     if (buildings.length === 1) return buildings[0];
     throw new RowError(
       `Unit ${quoteCell(cells.unit)} has no building. Name it in a Building column.`,

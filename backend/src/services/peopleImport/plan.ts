@@ -7,7 +7,8 @@ import type { FileRow } from './csvFile';
 import { ImportPlanner, type RowGroup } from './ImportPlanner';
 import type { PersonChange } from './PersonDraft';
 import { normalizeEmail } from './rowValues';
-import { loadStoredRecords, type UnitRecord } from './storedRecords';
+import { loadStoredRecords, loadStructure, type UnitRecord } from './storedRecords';
+import { StructureResolver } from './StructureResolver';
 
 const BATCH_SIZE = 100;
 
@@ -37,6 +38,14 @@ function groupRows(rows: FileRow[]): RowGroup[] {
   return [...groups.filter(hasDialCode), ...groups.filter((group) => !hasDialCode(group))];
 }
 
+async function listUnitSiteIds(resolver: StructureResolver, rows: FileRow[]): Promise<string[]> {
+  const siteIds: string[] = [];
+  for await (const batch of iterateBatches(rows, BATCH_SIZE)) {
+    siteIds.push(...batch.flatMap((row) => resolver.findUnitSiteId(row.cells) ?? []));
+  }
+  return [...new Set(siteIds)];
+}
+
 async function hashRows(rows: ImportRow[]): Promise<string> {
   const hash = createHash('sha256');
   for await (const batch of iterateBatches(rows, BATCH_SIZE)) hash.update(JSON.stringify(batch));
@@ -51,8 +60,10 @@ export async function createPlan(
 ): Promise<ImportPlan> {
   const groups = groupRows(fileRows);
   const emails = groups.map((group) => group.email);
-  const records = await loadStoredRecords(context, { orgId, emails }, transaction);
-  const planner = new ImportPlanner(records, dateOrder);
+  const resolver = new StructureResolver(await loadStructure(context, orgId, transaction));
+  const siteIds = await listUnitSiteIds(resolver, fileRows);
+  const records = await loadStoredRecords(context, { orgId, emails, siteIds }, transaction);
+  const planner = new ImportPlanner(resolver, records, dateOrder);
   for await (const batch of iterateBatches(groups, BATCH_SIZE)) {
     for (const group of batch) planner.planGroup(group);
   }

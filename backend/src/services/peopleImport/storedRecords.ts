@@ -36,10 +36,13 @@ export interface StoredMember extends Member {
   entranceGroupIds: string[];
 }
 
-export interface StoredRecords {
+export interface StoredStructure {
   sites: SiteRecord[];
   buildings: SiteRecord[];
   entranceGroups: SiteRecord[];
+}
+
+export interface StoredRecords {
   units: UnitRecord[];
   members: StoredMember[];
 }
@@ -57,7 +60,7 @@ const UNITS_SQL = `
   SELECT u.id, u.name, u.dial_code AS "dialCode", s.id AS "siteId", b.id AS "buildingId",
     concat_ws(', ', s.name, b.name) AS location
   FROM units u JOIN buildings b ON b.id = u.building_id JOIN sites s ON s.id = u.site_id
-  WHERE s.org_id = $orgId`;
+  WHERE u.site_id = ANY ($siteIds) OR u.id = ANY ($unitIds)`;
 
 const MEMBERS_SQL = `
   SELECT m.id, u.id AS "userId", u.email, m.name, m.role,
@@ -69,21 +72,35 @@ const MEMBERS_SQL = `
   FROM memberships m JOIN users u ON u.id = m.user_id
   WHERE m.org_id = $orgId AND u.email = ANY ($emails)`;
 
-/** Loads the organisation's structure, and its members with one of `emails`. */
-export async function loadStoredRecords(
+export async function loadStructure(
   context: AppContext,
-  bind: { orgId: string; emails: string[] },
+  orgId: string,
   transaction?: Transaction,
-): Promise<StoredRecords> {
-  function selectRecords<Row extends object>(sql: string): Promise<Row[]> {
-    return selectRows<Row>(context, sql, bind, transaction);
+): Promise<StoredStructure> {
+  function selectRecords(sql: string): Promise<SiteRecord[]> {
+    return selectRows<SiteRecord>(context, sql, { orgId }, transaction);
   }
 
   return {
     sites: await selectRecords(SITES_SQL),
     buildings: await selectRecords(createSiteRecordsSql('buildings')),
     entranceGroups: await selectRecords(createSiteRecordsSql('entrance_groups')),
-    units: await selectRecords(UNITS_SQL),
-    members: await selectRecords(MEMBERS_SQL),
   };
+}
+
+/** Loads the members with one of `emails`, their units, and every unit at `siteIds`. */
+export async function loadStoredRecords(
+  context: AppContext,
+  { orgId, emails, siteIds }: { orgId: string; emails: string[]; siteIds: string[] },
+  transaction?: Transaction,
+): Promise<StoredRecords> {
+  const members = await selectRows<StoredMember>(
+    context,
+    MEMBERS_SQL,
+    { orgId, emails },
+    transaction,
+  );
+  const unitIds = members.flatMap((member) => member.unitIds);
+  const units = await selectRows<UnitRecord>(context, UNITS_SQL, { siteIds, unitIds }, transaction);
+  return { members, units };
 }
