@@ -2,6 +2,19 @@
 // site_id and entrance_id are not foreign keys, so that a deletion does not rewrite years of rows.
 // The (scope, timezone, category, at, id) indexes serve services/logs/logRanges.ts.
 export const logsSql = `
+-- Such as 2026-07-01 12:00:05+01:00. Rows store it, because formatting would dominate an export's time.
+CREATE FUNCTION format_local_time(at timestamptz, timezone text)
+RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $body$
+DECLARE
+  local_time timestamp := at AT TIME ZONE timezone;
+  utc_offset interval := local_time - (at AT TIME ZONE interval '0');
+BEGIN
+  RETURN to_char(local_time, 'YYYY-MM-DD HH24:MI:SS') || CASE
+    WHEN utc_offset < interval '0' THEN to_char(-utc_offset, '-HH24:MI')
+    ELSE to_char(utc_offset, '+HH24:MI') END;
+END
+$body$;
+
 CREATE TABLE access_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
@@ -19,6 +32,7 @@ CREATE TABLE access_events (
   result text COLLATE "C" NOT NULL
     CHECK (result IN ('granted', 'denied_scope', 'denied_location', 'denied_offline', 'unconfirmed')),
   at timestamptz(3) NOT NULL DEFAULT now(),
+  local_time text GENERATED ALWAYS AS (format_local_time(at, timezone)) STORED,
   UNIQUE (user_id, entrance_id, request_id)
 );
 -- Each unlock leaves dead 'unconfirmed' index entries, which lists step over until the next vacuum.
@@ -51,7 +65,8 @@ CREATE TABLE camera_captures (
   camera_name text NOT NULL,
   image_id uuid REFERENCES images ON DELETE SET NULL,
   trigger text COLLATE "C" NOT NULL CHECK (trigger IN ('call', 'unlock', 'denial', 'alarm')),
-  at timestamptz(3) NOT NULL DEFAULT now()
+  at timestamptz(3) NOT NULL DEFAULT now(),
+  local_time text GENERATED ALWAYS AS (format_local_time(at, timezone)) STORED
 );
 CREATE INDEX ON camera_captures (org_id, timezone, trigger, at, id) INCLUDE (site_id);
 CREATE INDEX ON camera_captures (site_id, timezone, trigger, at, id);

@@ -3,11 +3,6 @@ import pg from 'pg';
 import { Utils } from 'sequelize';
 import { buildRowsSql, type LogSelection } from './logSql';
 
-// Such as 2026-07-01 12:00:05+01:00. A cast to text is quicker than to_char with a long pattern.
-const TIME_SQL = `date_bin('1 second', local_time, 'epoch')::text || CASE
-  WHEN utc_offset < interval '0' THEN to_char(-utc_offset, '-HH24:MI')
-  ELSE to_char(utc_offset, '+HH24:MI') END`;
-
 const FORMULA_CODE_POINTS = FORMULA_PREFIXES.map((prefix) => prefix.codePointAt(0)).join(', ');
 
 function getColumnName(field: string): string {
@@ -23,7 +18,7 @@ function buildCellSql<Row>(column: CsvColumn<Row>): string {
     case 'id':
       return 'id';
     case 'time':
-      return TIME_SQL;
+      return 'local_time';
     case 'text':
       return buildTextSql(getColumnName(column.field));
     case 'label': {
@@ -33,9 +28,9 @@ function buildCellSql<Row>(column: CsvColumn<Row>): string {
       return `CASE ${getColumnName(column.field)} ${branches.join(' ')} END`;
     }
     case 'changes':
-      return buildTextSql(`(
-        SELECT string_agg((change ->> 'field') || ': ' || (change ->> '${column.side}'), '; ')
-        FROM jsonb_array_elements(${getColumnName(column.field)}) change)`);
+      return `(SELECT ${buildTextSql('summary')} FROM (
+        SELECT string_agg((change ->> 'field') || ': ' || (change ->> '${column.side}'), '; ') AS summary
+        FROM jsonb_array_elements(${getColumnName(column.field)}) change) cell)`;
   }
 }
 
@@ -50,18 +45,11 @@ export function buildCopySql<Row>(
   );
   const rowsSql = buildRowsSql(
     selection,
-    `id, at, at AT TIME ZONE timezone AS local_time, ${[...new Set(columnNames)].join(', ')}`,
+    `id, at, local_time, ${[...new Set(columnNames)].join(', ')}`,
     { cursor, limit: MAX_EXPORT_ROWS },
   );
   const cells = columns.map(
     (column) => `${buildCellSql(column)} AS ${pg.escapeIdentifier(column.header)}`,
   );
-
-  // OFFSET 0 makes PostgreSQL compute utc_offset once for each row, not once for each use.
-  return `COPY (
-    SELECT ${cells.join(', ')}
-    FROM (
-      SELECT *, local_time - (at AT TIME ZONE interval '0') AS utc_offset FROM (${rowsSql}) log_rows OFFSET 0
-    ) file_rows
-  ) TO STDOUT (FORMAT csv, HEADER)`;
+  return `COPY (SELECT ${cells.join(', ')} FROM (${rowsSql}) log_rows) TO STDOUT (FORMAT csv, HEADER)`;
 }

@@ -142,7 +142,10 @@ export async function selectAuditEvents(
     ...(filter.subjectType && { subject_type: filter.subjectType }),
   };
   return {
-    source: `(SELECT *, ${pg.escapeLiteral(timezone)}::text AS timezone FROM audit_events) audit_events`,
+    source: `(
+      SELECT *, format_local_time(at, timezone) AS local_time
+      FROM audit_events, (SELECT ${pg.escapeLiteral(timezone)} AS timezone) organisation
+    ) audit_events`,
     ranges: [{ timezone, columnValues }],
     dates: filter,
   };

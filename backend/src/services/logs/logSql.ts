@@ -16,7 +16,7 @@ export interface LogRange {
 
 /** The rows of one log that a user may read and that match a filter. */
 export interface LogSelection {
-  /** A table, or a subquery, with the columns `id`, `at` and `timezone`. */
+  /** A table, or a subquery, with the columns `id`, `at`, `timezone` and `local_time`. */
   source: string;
   ranges: LogRange[];
   dates: DateRange;
