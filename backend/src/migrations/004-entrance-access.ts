@@ -59,7 +59,7 @@ UNION ALL
 
 -- When each grant would apply at each of its organisation's sites, whose timezones can differ.
 CREATE VIEW grant_periods AS
-  SELECT m.id AS membership_id, m.user_id, g.entrance_id, g.entrance_group_id, s.id AS site_id,
+  SELECT m.id AS membership_id, m.user_id, m.role, g.entrance_id, g.entrance_group_id, s.id AS site_id,
     get_next_access_time(period.starts_at, period.ends_at, g.schedule, s.timezone) AS next_access_at, period.ends_at
   FROM access_grants g
   JOIN memberships m ON m.id = g.membership_id
@@ -75,17 +75,17 @@ CREATE VIEW grant_periods AS
 -- Access is current where next_access_at = now(). Filter it with WHERE: PostgreSQL cannot pass a
 -- join condition into a UNION of joins, and would compute every row.
 CREATE VIEW entrance_access AS
-  SELECT m.id AS membership_id, m.user_id, e.id AS entrance_id, e.site_id,
-    now() AS next_access_at, NULL::timestamptz AS ends_at
+  SELECT m.id AS membership_id, m.user_id, m.role, e.id AS entrance_id, e.site_id,
+    now() AS next_access_at, NULL::timestamptz AS ends_at, true AS is_by_role
   FROM memberships m
   JOIN sites s ON s.org_id = m.org_id AND (m.role = 'admin' OR s.id = ANY (m.scope_site_ids))
   JOIN entrances e ON e.site_id = s.id
   WHERE m.role IN ('admin', 'operator')
 UNION ALL
-  SELECT membership_id, user_id, e.id, e.site_id, next_access_at, ends_at
+  SELECT membership_id, user_id, role, e.id, e.site_id, next_access_at, ends_at, false
   FROM grant_periods g JOIN entrances e ON e.id = g.entrance_id AND e.site_id = g.site_id
 UNION ALL
-  SELECT membership_id, user_id, e.id, e.site_id, next_access_at, ends_at
+  SELECT membership_id, user_id, role, e.id, e.site_id, next_access_at, ends_at, false
   FROM grant_periods g
   JOIN entrance_group_members member USING (entrance_group_id)
   JOIN entrances e ON e.id = member.entrance_id AND e.site_id = g.site_id;

@@ -39,8 +39,10 @@ CREATE INDEX ON calls (answered_by) WHERE answered_by IS NOT NULL;
 
 -- membership_id and user_id are not foreign keys: a concurrent removal of one member must not fail
 -- the ring, and the row must outlive the membership so that the worker can stop that member's ring.
+-- Nor is call_id, because a check for each row would delay the ring. One statement inserts a call
+-- and its recipients, and a call is never deleted.
 CREATE TABLE call_recipients (
-  call_id uuid REFERENCES calls ON DELETE CASCADE,
+  call_id uuid,
   membership_id uuid,
   user_id uuid NOT NULL,
   started_at timestamptz(3) NOT NULL,
@@ -74,12 +76,13 @@ BEGIN
       WHERE o.unit_id = target_unit_id AND m.role <> 'guest' AND can_unlock(o.membership_id, target_entrance_id);
   ELSE
     RETURN QUERY
-      SELECT DISTINCT m.id, m.user_id, m.role <> 'resident'
-      FROM entrance_access a JOIN memberships m ON m.id = a.membership_id
+      SELECT DISTINCT a.membership_id, a.user_id, a.is_by_role
+      FROM entrance_access a
       WHERE a.entrance_id = target_entrance_id AND a.next_access_at = now()
-        AND (is_call_monitor(m, a.site_id) OR (m.role = 'resident' AND NOT EXISTS (
-          SELECT FROM unit_occupants o JOIN units u ON u.id = o.unit_id
-          WHERE o.membership_id = m.id AND u.site_id = a.site_id
+        AND (a.is_by_role OR (a.role = 'resident' AND a.membership_id NOT IN (
+          SELECT o.membership_id
+          FROM entrances e JOIN units u USING (site_id) JOIN unit_occupants o ON o.unit_id = u.id
+          WHERE e.id = target_entrance_id
         )));
   END IF;
 END

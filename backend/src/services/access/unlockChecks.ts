@@ -59,8 +59,12 @@ export async function findUnlockTarget(
   return row?.target;
 }
 
+export function isRequestExpired(sentAt: string): boolean {
+  return Date.now() - Date.parse(sentAt) > MAX_REQUEST_AGE_MS;
+}
+
 export function assertRequestIsRecent(sentAt: string | undefined): void {
-  if (sentAt && Date.now() - Date.parse(sentAt) > MAX_REQUEST_AGE_MS) {
+  if (sentAt && isRequestExpired(sentAt)) {
     throw new HttpError(409, 'request_expired', 'That took too long to reach the door. Try again.');
   }
 }

@@ -3,7 +3,7 @@ import { RING_TIMEOUT_MS } from '@foyer/contract/timing';
 import { normalizeDialCode } from '@foyer/contract/units';
 import type { AppContext } from '../../context';
 import { emitToUsers } from '../../realtime/phoneEvents';
-import { assertRequestIsRecent } from '../access/unlockChecks';
+import { assertRequestIsRecent, isRequestExpired } from '../access/unlockChecks';
 import type { ControllerConnection } from '../controllers/connections';
 import { captureEntranceCamera } from '../logs/captures';
 import { pushToUsers } from '../push/delivery';
@@ -68,16 +68,16 @@ export async function startCall(
 ): Promise<ReportResponse<'call:start'>> {
   const dialCode = report.dialCode && normalizeDialCode(report.dialCode);
   const bind = { ...connection, ...report, dialCode };
-  const [resumedCall] = await queryCalls(context, RESUME_CALL_SQL, bind);
-  if (resumedCall) return getPanelState(resumedCall);
-
-  assertRequestIsRecent(report.sentAt);
-  const [newCall] = await queryCalls<NewCall>(context, INSERT_CALL_SQL, bind);
-  if (newCall) {
-    announceCall(context, newCall);
-    return newCall.endedAt ? { status: 'unavailable' } : getPanelState(newCall);
+  if (!isRequestExpired(report.sentAt)) {
+    const [newCall] = await queryCalls<NewCall>(context, INSERT_CALL_SQL, bind);
+    if (newCall) {
+      announceCall(context, newCall);
+      return newCall.endedAt ? { status: 'unavailable' } : getPanelState(newCall);
+    }
   }
 
-  const [concurrentCall] = await queryCalls(context, RESUME_CALL_SQL, bind);
-  return concurrentCall ? getPanelState(concurrentCall) : { status: 'unavailable' };
+  const [resumedCall] = await queryCalls(context, RESUME_CALL_SQL, bind);
+  if (resumedCall) return getPanelState(resumedCall);
+  assertRequestIsRecent(report.sentAt);
+  return { status: 'unavailable' };
 }
