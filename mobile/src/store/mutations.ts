@@ -8,6 +8,11 @@ export function showErrorToast(error: unknown): void {
   showToast({ tone: 'error', message: convertToApiError(error).message });
 }
 
+export function completeMutation(successMessage: string): void {
+  showToast({ tone: 'success', message: successMessage });
+  void refreshQueries();
+}
+
 /** Sends a change outside a form, shows its result as a toast, and resolves with whether it succeeded. */
 export async function runMutation(
   sendRequest: () => Promise<unknown>,
@@ -25,7 +30,6 @@ export async function runMutation(
   } finally {
     clearTimeout(spinnerTimer);
   }
-  showToast({ tone: 'success', message: successMessage });
-  void refreshQueries();
+  completeMutation(successMessage);
   return true;
 }

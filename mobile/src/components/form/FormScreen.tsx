@@ -6,12 +6,12 @@ import { InvalidFieldsContext, useInvalidFieldScroll } from '../../hooks/useInva
 import { closeScreen } from '../../navigation/stack';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { requestConfirmation, type Confirmation } from '../../store/feedbackStore';
-import { runMutation } from '../../store/mutations';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import type { DestructiveAction } from '../ui/confirmationSheet';
 import { Screen } from '../ui/Screen';
+import { DestructiveButton } from './DestructiveButton';
 
 const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',
@@ -54,14 +54,9 @@ export function FormScreen({
     }
   });
 
-  async function runDestructiveAction({
-    confirmation,
-    sendRequest,
-    successMessage,
-  }: DestructiveAction): Promise<void> {
-    if (!(await requestConfirmation({ ...confirmation, isDestructive: true }))) return;
-    isRecordRemoved.current = await runMutation(sendRequest, successMessage);
-    if (isRecordRemoved.current) closeScreen(navigation);
+  function closeRemovedRecord(): void {
+    isRecordRemoved.current = true;
+    closeScreen(navigation);
   }
 
   return (
@@ -85,12 +80,10 @@ export function FormScreen({
         <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
       </View>
       {destructiveAction && (
-        <Button
-          label={destructiveAction.label}
-          variant="tonal"
-          tone="error"
+        <DestructiveButton
+          action={destructiveAction}
           isDisabled={!isConnected}
-          onPress={() => runDestructiveAction(destructiveAction)}
+          onSuccess={closeRemovedRecord}
         />
       )}
     </Screen>
