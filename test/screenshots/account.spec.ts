@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/seed/people';
 import { fillField, getText, pressButton } from '../acceptance/actions';
 import { captureScreen, test } from './fixtures';
 
@@ -9,9 +10,7 @@ test('Sign-in, set-up and app lock', async ({ stack, openPhone }) => {
 
   await fillField(phone, 'Email', 'hannah@example.com');
   await pressButton(phone, 'Email me a code');
-  const [code] = (await stack.backend.mailbox.waitForMail('hannah@example.com')).text.match(
-    /\d{8}/,
-  );
+  const code = await waitForCode(stack, 'hannah@example.com');
   await captureScreen(phone, 'sign-in-code');
 
   await fillField(phone, 'Code', code);
@@ -41,6 +40,22 @@ test('Sign-in, set-up and app lock', async ({ stack, openPhone }) => {
   await expect(getText(phone, 'Foyer is locked')).toBeVisible();
   await captureScreen(phone, 'app-lock');
 });
+
+test('Replacing a phone', async ({ stack, openPhone }) => {
+  const phone = await openPhone();
+  const { email } = TEST_LOGINS.engineer;
+  await fillField(phone, 'Email', email);
+  await pressButton(phone, 'Email me a code');
+  await fillField(phone, 'Code', await waitForCode(stack, email));
+  await pressButton(phone, 'Create passkey');
+  await pressButton(phone, 'Not now');
+  await expect(getText(phone, 'Replacing a phone?')).toBeVisible();
+  await captureScreen(phone, 'setup-other-phones');
+});
+
+async function waitForCode(stack, email) {
+  return (await stack.backend.mailbox.waitForMail(email)).text.match(/\d{8}/)[0];
+}
 
 function setVisibility(phone, visibilityState) {
   return phone.evaluate((value) => {

@@ -35,7 +35,10 @@ test('Units', async ({ openPhoneAs }) => {
   const phone = await openPhoneAs('admin');
   await openTab(phone, 'Sites');
   await phone.getByRole('searchbox', { name: 'Search sites' }).fill('north');
-  await pressButton(phone, '6 units');
+  await phone
+    .getByRole('button', { name: /^\d+ units$/ })
+    .first()
+    .click();
   await captureScreen(phone, 'units');
 
   await pressButton(phone, /^Flat 12/);
