@@ -4,6 +4,7 @@ import {
   type IceServer,
   type MediaSession,
 } from '@foyer/contract/media';
+import { convertToApiError, isAccessEnded } from './ApiError';
 import { callApi, getAuthHeaders } from './client';
 
 export type MediaSource = { callId: string } | { cameraId: string };
@@ -31,5 +32,10 @@ export function addIceCandidates(
 export async function closeMediaSession(mediaSessionId: string): Promise<void> {
   // Sign-out closes connections after it has discarded the token that this request requires.
   if (!getAuthHeaders().Authorization) return;
-  await callApi(mediaEndpoints.closeMediaSession, { params: { mediaSessionId } });
+  try {
+    await callApi(mediaEndpoints.closeMediaSession, { params: { mediaSessionId } });
+  } catch (error) {
+    // The backend has already closed the sessions of a call that has ended.
+    if (!isAccessEnded(convertToApiError(error))) throw error;
+  }
 }
