@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { getServerTime } from '../../utils/serverClock';
-import { IconButton } from '../ui/IconButton';
+import { ClearButton } from './ClearButton';
 import { Field, type FieldProps } from './Field';
 import { WallClockInput } from './WallClockInput';
 
@@ -29,15 +29,7 @@ export function DateField({ value, emptyLabel, onChange, ...fieldProps }: Props)
           isInvalid={errorMessage !== undefined}
           onChange={onChange}
         />
-        {value !== null && (
-          <IconButton
-            icon="close"
-            label={`Clear ${label}`}
-            variant="plain"
-            color="neutral"
-            onPress={() => onChange(null)}
-          />
-        )}
+        {value !== null && <ClearButton fieldLabel={label} onPress={() => onChange(null)} />}
       </View>
     </Field>
   );

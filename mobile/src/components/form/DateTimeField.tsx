@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { getServerTime } from '../../utils/serverClock';
 import { convertToInstant, convertToWallClock, formatTimezoneSuffix } from '../../utils/time';
-import { IconButton } from '../ui/IconButton';
+import { ClearButton } from './ClearButton';
 import { Field, type FieldProps } from './Field';
 import { WallClockInput } from './WallClockInput';
 
@@ -48,23 +48,19 @@ export function DateTimeField({
           onChange={(newDate) => onChange(convertToInstant(`${newDate} ${time}`, timezone))}
         />
         {value !== null && (
-          <WallClockInput
-            label={`${label} time`}
-            mode="time"
-            value={time}
-            initialValue={time}
-            isInvalid={isInvalid}
-            onChange={(newTime) => onChange(convertToInstant(`${date} ${newTime}`, timezone))}
-          />
-        )}
-        {value !== null && emptyLabel !== undefined && (
-          <IconButton
-            icon="close"
-            label={`Clear ${label}`}
-            variant="plain"
-            color="neutral"
-            onPress={() => onChange(null)}
-          />
+          <View style={styles.time}>
+            <WallClockInput
+              label={`${label} time`}
+              mode="time"
+              value={time}
+              initialValue={time}
+              isInvalid={isInvalid}
+              onChange={(newTime) => onChange(convertToInstant(`${date} ${newTime}`, timezone))}
+            />
+            {emptyLabel !== undefined && (
+              <ClearButton fieldLabel={label} onPress={() => onChange(null)} />
+            )}
+          </View>
         )}
       </View>
     </Field>
@@ -73,4 +69,5 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  time: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
