@@ -42,9 +42,9 @@ function ResultNotice({ isSuccess, message }: CommandResult): ReactNode {
 function CallAlert({ id, entranceName, entranceType }: WatchCall): ReactNode {
   return (
     <div className="notice" role="alert">
-      <p>
+      <small>
         <WatchIcon name={ENTRANCE_TYPES[entranceType].icon} size={14} /> Incoming call
-      </p>
+      </small>
       <h1>{entranceName}</h1>
       <button className="filled" onClick={() => runCommand('unlockCall', id)}>
         <WatchIcon name="lock-open-variant" /> Unlock
