@@ -60,7 +60,9 @@ it('shows progress during a slow deletion', async () => {
   await pressButton('Delete building');
   await pressButton('Delete');
 
-  expect(await screen.findByText('One moment…')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Delete building', busy: true }),
+  ).toBeOnTheScreen();
 });
 
 it('dismisses the error of a deletion when the form closes', async () => {

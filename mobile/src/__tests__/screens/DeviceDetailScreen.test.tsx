@@ -140,4 +140,26 @@ describe('Release', () => {
 
     expect(await screen.findByText('FC-1001 released')).toBeOnTheScreen();
   });
+
+  it('shows progress while the request is slow', async () => {
+    api.setResponse(deviceEndpoints.releaseController, () => new Promise(() => {}));
+    await openDevice('admin');
+
+    await pressButton('Release controller');
+    await pressButton('Release');
+
+    expect(await screen.findByText('One moment…')).toBeOnTheScreen();
+  });
+
+  it('dismisses its error when the screen closes', async () => {
+    api.setError(deviceEndpoints.releaseController, 409, 'conflict', 'Try again.');
+    await openDevice('admin');
+    await pressButton('Release controller');
+    await pressButton('Release');
+    await screen.findByText('Try again.');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Try again.')).not.toBeOnTheScreen();
+  });
 });
