@@ -75,3 +75,18 @@ it('dismisses the error of a deletion when the form closes', async () => {
 
   expect(screen.queryByText('It has entrances.')).not.toBeOnTheScreen();
 });
+
+it('shows the error of a deletion that fails after the form has closed', async () => {
+  const pendingResponse = new Promise((resolve) =>
+    api.setResponder(siteEndpoints.deleteBuilding, (_request, response) => resolve(response)),
+  );
+  await pressButton('Delete building');
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  (await pendingResponse).sendStatus(502);
+
+  expect(
+    await screen.findByText('Foyer is unavailable right now. Try again shortly.'),
+  ).toBeOnTheScreen();
+});
