@@ -68,6 +68,7 @@ export async function startCall(
 ): Promise<ReportResponse<'call:start'>> {
   const dialCode = report.dialCode && normalizeDialCode(report.dialCode);
   const bind = { ...connection, ...report, dialCode };
+  // An expired `sentAt` can resume a stored call, but cannot start one.
   if (!isRequestExpired(report.sentAt)) {
     const [newCall] = await queryCalls<NewCall>(context, INSERT_CALL_SQL, bind);
     if (newCall) {
